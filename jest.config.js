@@ -1,0 +1,22 @@
+// Packages that ship untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@exodus/bytes',
+  '@gorhom',
+  '@shopify/flash-list',
+  'sonner-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo/android',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['src', 'test', 'scripts'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};

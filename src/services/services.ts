@@ -1,0 +1,18 @@
+import type { AppHost } from './appHost';
+import type { AudioEngine } from './audioEngine';
+import type { FileStore } from './fileStore';
+import type { GlobalEffect } from './globalEffect';
+import type { SystemAudio } from './systemAudio';
+import type { Database } from '../database/database';
+
+/** Everything outside the JavaScript runtime. An entry point creates these and hands them in. */
+export interface Services {
+  appHost: AppHost;
+  audioEngine: AudioEngine;
+  fileStore: FileStore;
+  globalEffect: GlobalEffect;
+  systemAudio: SystemAudio;
+  /** Resolves to a migrated database. Rejects, leaving the file intact, when it cannot be opened. */
+  openDatabase(): Promise<Database>;
+  generateUuid(): string;
+}
