@@ -38,7 +38,7 @@ export function computePeakResponseDb({
   bass,
   virtualizer,
 }: Omit<EffectParameters, 'gain'>): number {
-  // Virtualizer.kt raises the side signal by a factor of at most 1 + strength.
+  // StereoVirtualizer.kt raises the side signal by a factor of at most 1 + strength.
   return preampDb + (computeFilterPeakDb([...bands, bass]) + convertGainToDb(1 + virtualizer));
 }
 
