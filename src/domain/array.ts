@@ -1,0 +1,20 @@
+/** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}
+
+/** Returns a uniformly random permutation of `items` (inside-out Fisher-Yates). */
+export function shuffleItems<Item extends object>(
+  items: readonly Item[],
+  getRandom: () => number,
+): Item[] {
+  const result: Item[] = [];
+  items.forEach((item, index) => {
+    const swapIndex = Math.floor(getRandom() * (index + 1));
+    result.push(result[swapIndex] ?? item);
+    result[swapIndex] = item;
+  });
+  return result;
+}

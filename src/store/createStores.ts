@@ -1,0 +1,79 @@
+import { type ArtworkStore, createArtworkStore } from './artworkStore';
+import { type BoostStore, createBoostStore } from './boostStore';
+import { connectAutoAdvance } from './connectAutoAdvance';
+import { connectPlaybackPersistence } from './connectPlaybackPersistence';
+import { connectRemoteCommands } from './connectRemoteCommands';
+import { createEffectStore, type EffectStore } from './effectStore';
+import { createEqualizerStore, type EqualizerStore } from './equalizerStore';
+import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createLifecycleStore, type LifecycleStore } from './lifecycleStore';
+import { createOtherAppsStore, type OtherAppsStore } from './otherAppsStore';
+import { createPlaybackStore, type PlaybackStore } from './playbackStore';
+import { createProfileStore, type ProfileStore } from './profileStore';
+import { createQueueStore, type QueueStore } from './queueStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createSleepTimerStore, type SleepTimerStore } from './sleepTimerStore';
+import { createStoreContext } from './storeContext';
+import { createSystemLevelStore, type SystemLevelStore } from './systemLevelStore';
+import { createToastStore, type ToastStore } from './toastStore';
+import type { Repo } from '../database/repo';
+import type { Services } from '../services/services';
+
+export interface Stores {
+  artwork: ArtworkStore;
+  boost: BoostStore;
+  effects: EffectStore;
+  equalizer: EqualizerStore;
+  library: LibraryStore;
+  lifecycle: LifecycleStore;
+  otherApps: OtherAppsStore;
+  playback: PlaybackStore;
+  profiles: ProfileStore;
+  queue: QueueStore;
+  settings: SettingsStore;
+  sleepTimer: SleepTimerStore;
+  systemLevels: SystemLevelStore;
+  toasts: ToastStore;
+}
+
+/** Creates the stores in dependency order. They live as long as the JavaScript runtime. */
+export function createStores(services: Services, repo: Repo): Stores {
+  const toasts = createToastStore();
+  const context = createStoreContext(services, repo, toasts);
+  const lifecycle = createLifecycleStore(context);
+  const settings = createSettingsStore(context, { lifecycle });
+
+  const library = createLibraryStore(context);
+  const artwork = createArtworkStore(context, { library });
+
+  const queue = createQueueStore(context, { library });
+  const playback = createPlaybackStore(context, { queue, artwork });
+  const sleepTimer = createSleepTimerStore(context, { playback });
+  connectAutoAdvance(context, { queue, playback, sleepTimer });
+  connectPlaybackPersistence(context, { lifecycle, queue, playback });
+  connectRemoteCommands(context, { playback });
+
+  const profiles = createProfileStore(context, { settings });
+  const boost = createBoostStore({ settings, profiles });
+  const equalizer = createEqualizerStore(context, { profiles });
+  const effects = createEffectStore(context, { settings, profiles, equalizer });
+  const otherApps = createOtherAppsStore(context, { lifecycle, settings, effects, playback });
+  const systemLevels = createSystemLevelStore(context, { lifecycle, profiles });
+
+  return {
+    artwork,
+    boost,
+    effects,
+    equalizer,
+    library,
+    lifecycle,
+    otherApps,
+    playback,
+    profiles,
+    queue,
+    settings,
+    sleepTimer,
+    systemLevels,
+    toasts,
+  };
+}
