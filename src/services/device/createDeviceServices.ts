@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import TrackPlayer from 'react-native-track-player';
+
+import { deviceAppHost } from './deviceAppHost';
+import { createDeviceAudioEngine } from './deviceAudioEngine';
+import { deviceFileStore } from './deviceFileStore';
+import { createDeviceGlobalEffect } from './deviceGlobalEffect';
+import { deviceSystemAudio } from './deviceSystemAudio';
+import { openDeviceDatabase } from './openDeviceDatabase';
+import { createRouteTracker } from './routeTracker';
+import type { Services } from '../services';
+
+/** Never resolves, because React Native runs timers in the background only during a task. */
+function runPlaybackService(): Promise<void> {
+  return new Promise(() => {});
+}
+
+/** Call once, at the top level of the entry point: Android can start the bundle with no activity. */
+export function createDeviceServices(): Services {
+  TrackPlayer.registerPlaybackService(() => runPlaybackService);
+  const routeTracker = createRouteTracker();
+  return {
+    appHost: deviceAppHost,
+    audioEngine: createDeviceAudioEngine(routeTracker),
+    fileStore: deviceFileStore,
+    globalEffect: createDeviceGlobalEffect(routeTracker),
+    systemAudio: deviceSystemAudio,
+    openDatabase: openDeviceDatabase,
+    generateUuid: randomUUID,
+  };
+}

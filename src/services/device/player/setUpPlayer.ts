@@ -1,0 +1,30 @@
+import TrackPlayer, { AppKilledPlaybackBehavior, Capability } from 'react-native-track-player';
+
+import { POSITION_INTERVAL_MS } from '../../audioEngine';
+
+function isAlreadyInitialized(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'player_already_initialized';
+}
+
+export async function setUpPlayer(): Promise<void> {
+  try {
+    // Without autoHandleInterruptions, a call does not pause the player.
+    await TrackPlayer.setupPlayer({ autoHandleInterruptions: true });
+  } catch (error) {
+    if (!isAlreadyInitialized(error)) throw error;
+  }
+  // Each call of updateOptions replaces all options.
+  await TrackPlayer.updateOptions({
+    // The behavior that stops playback exits the process, which would end the global effect too.
+    android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback },
+    capabilities: [
+      Capability.Play,
+      Capability.Pause,
+      Capability.Stop,
+      Capability.SeekTo,
+      Capability.SkipToNext,
+      Capability.SkipToPrevious,
+    ],
+    progressUpdateEventInterval: POSITION_INTERVAL_MS / 1000,
+  });
+}
