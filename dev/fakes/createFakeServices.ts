@@ -3,6 +3,7 @@ import { FakeAudioEngine } from './FakeAudioEngine';
 import { FakeDatabaseFile } from './FakeDatabaseFile';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeGlobalEffect } from './FakeGlobalEffect';
+import { FakeMediaLibrary } from './FakeMediaLibrary';
 import { FakeSystemAudio } from './FakeSystemAudio';
 import type { Services } from '../../src/services/services';
 
@@ -12,6 +13,7 @@ export interface FakeServices extends Services {
   databaseFile: FakeDatabaseFile;
   fileStore: FakeFileStore;
   globalEffect: FakeGlobalEffect;
+  mediaLibrary: FakeMediaLibrary;
   systemAudio: FakeSystemAudio;
 }
 
@@ -23,6 +25,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     databaseFile,
     fileStore,
     globalEffect: new FakeGlobalEffect(),
+    mediaLibrary: new FakeMediaLibrary(fileStore),
     systemAudio: new FakeSystemAudio(),
     openDatabase: () => databaseFile.openDatabase(),
     generateUuid: () => crypto.randomUUID(),

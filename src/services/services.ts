@@ -2,6 +2,7 @@ import type { AppHost } from './appHost';
 import type { AudioEngine } from './audioEngine';
 import type { FileStore } from './fileStore';
 import type { GlobalEffect } from './globalEffect';
+import type { MediaLibrary } from './mediaLibrary';
 import type { SystemAudio } from './systemAudio';
 import type { Database } from '../database/database';
 
@@ -11,6 +12,7 @@ export interface Services {
   audioEngine: AudioEngine;
   fileStore: FileStore;
   globalEffect: GlobalEffect;
+  mediaLibrary: MediaLibrary;
   systemAudio: SystemAudio;
   /** Resolves to a migrated database. Rejects, leaving the file intact, when it cannot be opened. */
   openDatabase(): Promise<Database>;

@@ -9,8 +9,10 @@ import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { createLifecycleStore, type LifecycleStore } from './lifecycleStore';
 import { createOtherAppsStore, type OtherAppsStore } from './otherAppsStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
+import { createPlaylistStore, type PlaylistStore } from './playlistStore';
 import { createProfileStore, type ProfileStore } from './profileStore';
 import { createQueueStore, type QueueStore } from './queueStore';
+import { createScanStore, type ScanStore } from './scanStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSleepTimerStore, type SleepTimerStore } from './sleepTimerStore';
 import { createStoreContext } from './storeContext';
@@ -28,8 +30,10 @@ export interface Stores {
   lifecycle: LifecycleStore;
   otherApps: OtherAppsStore;
   playback: PlaybackStore;
+  playlists: PlaylistStore;
   profiles: ProfileStore;
   queue: QueueStore;
+  scan: ScanStore;
   settings: SettingsStore;
   sleepTimer: SleepTimerStore;
   systemLevels: SystemLevelStore;
@@ -43,8 +47,10 @@ export function createStores(services: Services, repo: Repo): Stores {
   const lifecycle = createLifecycleStore(context);
   const settings = createSettingsStore(context, { lifecycle });
 
-  const library = createLibraryStore(context);
+  const library = createLibraryStore(context, { settings });
   const artwork = createArtworkStore(context, { library });
+  const playlists = createPlaylistStore(context, { library });
+  const scan = createScanStore(context, { lifecycle, library });
 
   const queue = createQueueStore(context, { library });
   const playback = createPlaybackStore(context, { queue, artwork });
@@ -69,8 +75,10 @@ export function createStores(services: Services, repo: Repo): Stores {
     lifecycle,
     otherApps,
     playback,
+    playlists,
     profiles,
     queue,
+    scan,
     settings,
     sleepTimer,
     systemLevels,

@@ -1,0 +1,75 @@
+import { type MediaAsset, parseAsset } from './mediaAsset';
+import { matchMovedFiles } from './movedFiles';
+import type { AudioFile, Track, TrackId } from '../track';
+
+const COMPARED_FIELDS = [
+  'mediaStoreId',
+  'uri',
+  'title',
+  'artist',
+  'album',
+  'albumArtist',
+  'discNumber',
+  'trackNumber',
+  'durationMs',
+  'modifiedAt',
+] as const;
+
+/** A file to store. `trackId` is null when the file is new to the library. */
+export interface FileChange {
+  trackId: TrackId | null;
+  file: AudioFile;
+}
+
+/** Compares one listing of the media store with the stored tracks. */
+export interface ScanDiff {
+  /** Returns the changes that do not depend on the rest of the listing. */
+  compareAssets(assets: readonly MediaAsset[]): FileChange[];
+  /** After the last asset, returns the remaining changes and the tracks that no asset matched. */
+  completeListing(): { changes: FileChange[]; unlistedTracks: Track[] };
+}
+
+function isUpToDate(track: Track, file: AudioFile): boolean {
+  return track.isAvailable && COMPARED_FIELDS.every((field) => track[field] === file[field]);
+}
+
+export function createScanDiff(storedTracks: readonly Track[]): ScanDiff {
+  const unmatchedTracksByPath = new Map<string, Track>();
+  const storedDurationsMs = new Set<number>();
+  for (const track of storedTracks) {
+    unmatchedTracksByPath.set(track.path, track);
+    storedDurationsMs.add(track.durationMs);
+  }
+  const listedPaths = new Set<string>();
+  const deferredFiles: AudioFile[] = [];
+
+  function compareAsset(asset: MediaAsset): FileChange | null {
+    const file = parseAsset(asset);
+    if (!file || listedPaths.has(file.path)) return null;
+    listedPaths.add(file.path);
+
+    const track = unmatchedTracksByPath.get(file.path);
+    if (track) {
+      unmatchedTracksByPath.delete(file.path);
+      return isUpToDate(track, file) ? null : { trackId: track.id, file };
+    }
+    // This follows the path match so that a track stays when another app flags it as a ringtone.
+    if (asset.isSystemSound) return null;
+    if (!storedDurationsMs.has(file.durationMs)) return { trackId: null, file };
+    // Only the complete listing shows whether this file is a moved track or a new one.
+    deferredFiles.push(file);
+    return null;
+  }
+
+  return {
+    compareAssets: (assets) => assets.map(compareAsset).filter((change) => change !== null),
+    completeListing() {
+      const unmatchedTracks = [...unmatchedTracksByPath.values()];
+      const { trackIdsByFile, remainingTracks } = matchMovedFiles(deferredFiles, unmatchedTracks);
+      return {
+        changes: deferredFiles.map((file) => ({ trackId: trackIdsByFile.get(file) ?? null, file })),
+        unlistedTracks: remainingTracks,
+      };
+    },
+  };
+}

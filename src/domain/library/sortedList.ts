@@ -1,0 +1,96 @@
+import { containsAllWords, parseQuery } from './search';
+import type { Comparator } from './sort';
+
+const MAX_CACHED_QUERIES = 16;
+
+interface SortedListOptions<Item, Result> {
+  /** Must be a total order, because items are located by binary search. */
+  compare: Comparator<Item>;
+  getSearchText(item: Item): string;
+  getResult(item: Item): Result;
+}
+
+/** A searchable list that stays sorted without sorting all items again after a change. */
+export interface SortedList<Item, Result> {
+  getItems(): readonly Item[];
+  /** Returns the same array for a recent `query` until the list changes, as selectors require. */
+  searchItems(query: string): readonly Result[];
+  replaceItems(removedItems: readonly Item[], addedItems: readonly Item[]): void;
+  setComparator(compare: Comparator<Item>): void;
+}
+
+export function createSortedList<Item, Result>(
+  initialItems: readonly Item[],
+  { compare: initialCompare, getSearchText, getResult }: SortedListOptions<Item, Result>,
+): SortedList<Item, Result> {
+  let compare = initialCompare;
+  let items = [...initialItems].sort(compare);
+  const resultsByQuery = new Map<string, readonly Result[]>();
+
+  function findResults(query: string): Result[] {
+    const words = parseQuery(query);
+    if (words.length === 0) return items.map(getResult);
+    return items.filter((item) => containsAllWords(getSearchText(item), words)).map(getResult);
+  }
+
+  return {
+    getItems: () => items,
+    searchItems(query) {
+      const results = resultsByQuery.get(query) ?? findResults(query);
+      // A Map iterates in insertion order, so its first key is the least recently used.
+      resultsByQuery.delete(query);
+      resultsByQuery.set(query, results);
+      const [oldestQuery = query] = resultsByQuery.keys();
+      if (resultsByQuery.size > MAX_CACHED_QUERIES) resultsByQuery.delete(oldestQuery);
+      return results;
+    },
+    replaceItems(removedItems, addedItems) {
+      if (removedItems.length > 0) items = removeSorted(items, removedItems, compare);
+      if (addedItems.length > 0) items = insertSorted(items, addedItems, compare);
+      if (removedItems.length + addedItems.length > 0) resultsByQuery.clear();
+    },
+    setComparator(nextCompare) {
+      compare = nextCompare;
+      items = [...items].sort(compare);
+      resultsByQuery.clear();
+    },
+  };
+}
+
+/** Returns the index of the first item that does not sort before `target`. */
+function findLowerBound<Item>(items: Item[], target: Item, compare: Comparator<Item>): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    const item = items[middleIndex];
+    if (item !== undefined && compare(item, target) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+function removeSorted<Item>(
+  items: Item[],
+  removedItems: readonly Item[],
+  compare: Comparator<Item>,
+): Item[] {
+  const removedIndexes = new Set(removedItems.map((item) => findLowerBound(items, item, compare)));
+  return items.filter((_item, index) => !removedIndexes.has(index));
+}
+
+function insertSorted<Item>(
+  items: Item[],
+  addedItems: readonly Item[],
+  compare: Comparator<Item>,
+): Item[] {
+  const result: Item[] = [];
+  let startIndex = 0;
+  for (const addedItem of [...addedItems].sort(compare)) {
+    const endIndex = findLowerBound(items, addedItem, compare);
+    for (const item of items.slice(startIndex, endIndex)) result.push(item);
+    result.push(addedItem);
+    startIndex = endIndex;
+  }
+  return result.concat(items.slice(startIndex));
+}

@@ -1,0 +1,142 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LibraryStore } from './libraryStore';
+import { createPlaylistWriter } from './playlistWriter';
+import type { StoreContext } from './storeContext';
+import { createSearchText } from '../domain/library/search';
+import { compareKeys, createSortKey } from '../domain/library/sort';
+import { createSortedList } from '../domain/library/sortedList';
+import { normalizeText } from '../domain/library/text';
+import { type NameError, validateName } from '../domain/name';
+import {
+  appendItems,
+  type Playlist,
+  type PlaylistItem,
+  reinsertItem,
+  repositionItem,
+} from '../domain/playlist';
+import type { TrackId } from '../domain/track';
+
+type CreatePlaylistResult =
+  { status: 'created'; playlistId: string } | { status: 'invalid'; error: NameError };
+
+interface PlaylistState {
+  /** Sorted by name. */
+  playlists: readonly Playlist[];
+  getPlaylist(playlistId: string): Playlist | undefined;
+  /** Returns the same array until a playlist changes, so a selector can call it. */
+  searchPlaylists(query: string): readonly Playlist[];
+  createPlaylist(name: string, trackIds?: readonly TrackId[]): CreatePlaylistResult;
+  renamePlaylist(playlistId: string, name: string): NameError | null;
+  deletePlaylist(playlistId: string): void;
+  addTracks(playlistId: string, trackIds: readonly TrackId[]): void;
+  moveItem(playlistId: string, fromIndex: number, toIndex: number): void;
+  /** Returns the removed item, which `restoreItem` takes to undo the removal. */
+  removeItem(playlistId: string, itemId: string): PlaylistItem | undefined;
+  restoreItem(playlistId: string, item: PlaylistItem): void;
+}
+
+export type PlaylistStore = StoreApi<PlaylistState>;
+
+function comparePlaylists(first: Playlist, second: Playlist): number {
+  const getSortKey = ({ name }: Playlist): string => createSortKey(normalizeText(name));
+  return (
+    compareKeys(getSortKey(first), getSortKey(second)) ||
+    first.createdAt - second.createdAt ||
+    compareKeys(first.id, second.id)
+  );
+}
+
+export function createPlaylistStore(
+  context: StoreContext,
+  { library }: { library: LibraryStore },
+): PlaylistStore {
+  const { services, repo } = context;
+  const sortedList = createSortedList(repo.playlists.loadPlaylists(), {
+    compare: comparePlaylists,
+    getSearchText: ({ name }) => createSearchText(normalizeText(name)),
+    getResult: (playlist) => playlist,
+  });
+  const { savePlaylists } = createPlaylistWriter(context, sortedList.getItems());
+  const { getTrack } = library.getState();
+  const isInLibrary = (trackId: TrackId): boolean => getTrack(trackId) !== undefined;
+
+  const store: PlaylistStore = createStore(() => ({
+    playlists: sortedList.getItems(),
+    getPlaylist,
+    searchPlaylists: sortedList.searchItems,
+    createPlaylist(name, trackIds = []) {
+      const error = validateName(name);
+      if (error) return { status: 'invalid', error };
+      const id = services.generateUuid();
+      const createdAt = Date.now();
+      const items = appendTracks([], trackIds);
+      replacePlaylists([], [{ id, name: name.trim(), items, createdAt, updatedAt: createdAt }]);
+      return { status: 'created', playlistId: id };
+    },
+    renamePlaylist(playlistId, name) {
+      const error = validateName(name);
+      const playlist = getPlaylist(playlistId);
+      if (playlist && !error) updatePlaylist(playlist, { name: name.trim() });
+      return error;
+    },
+    deletePlaylist(playlistId) {
+      const playlist = getPlaylist(playlistId);
+      if (playlist) replacePlaylists([playlist], []);
+    },
+    addTracks: (playlistId, trackIds) =>
+      editItems(playlistId, (items) => appendTracks(items, trackIds)),
+    moveItem: (playlistId, fromIndex, toIndex) =>
+      editItems(playlistId, (items) => repositionItem(items, fromIndex, toIndex)),
+    removeItem(playlistId, itemId) {
+      const removedItem = getPlaylist(playlistId)?.items.find(({ id }) => id === itemId);
+      if (removedItem) editItems(playlistId, (items) => items.filter(({ id }) => id !== itemId));
+      return removedItem;
+    },
+    restoreItem(playlistId, item) {
+      if (isInLibrary(item.trackId)) editItems(playlistId, (items) => reinsertItem(items, item));
+    },
+  }));
+
+  function getPlaylist(playlistId: string): Playlist | undefined {
+    return sortedList.getItems().find(({ id }) => id === playlistId);
+  }
+
+  function appendTracks(items: Playlist['items'], trackIds: readonly TrackId[]): PlaylistItem[] {
+    return appendItems(items, trackIds.filter(isInLibrary), services.generateUuid());
+  }
+
+  function replacePlaylists(removedPlaylists: Playlist[], addedPlaylists: Playlist[]): void {
+    sortedList.replaceItems(removedPlaylists, addedPlaylists);
+    store.setState({ playlists: sortedList.getItems() });
+    savePlaylists(sortedList.getItems());
+  }
+
+  function updatePlaylist(playlist: Playlist, changes: Partial<Playlist>): void {
+    replacePlaylists([playlist], [{ ...playlist, ...changes, updatedAt: Date.now() }]);
+  }
+
+  function editItems(
+    playlistId: string,
+    edit: (items: Playlist['items']) => Playlist['items'],
+  ): void {
+    const playlist = getPlaylist(playlistId);
+    if (!playlist) return;
+    const items = edit(playlist.items);
+    if (items !== playlist.items) updatePlaylist(playlist, { items });
+  }
+
+  library.subscribe((state, previous) => {
+    if (state.deletedTrackIds === previous.deletedTrackIds) return;
+    const hasTrack = (item: PlaylistItem): boolean => isInLibrary(item.trackId);
+    const affectedPlaylists = sortedList.getItems().filter(({ items }) => !items.every(hasTrack));
+    replacePlaylists(
+      affectedPlaylists,
+      affectedPlaylists.map((playlist) => ({
+        ...playlist,
+        items: playlist.items.filter(hasTrack),
+      })),
+    );
+  });
+  return store;
+}
