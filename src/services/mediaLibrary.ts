@@ -31,7 +31,7 @@ export interface MediaLibrary {
   /** Returns the `paths` that are known not to exist. An inaccessible path is not among them. */
   findMissingPaths(paths: string[]): Promise<string[]>;
   /**
-   * Writes the artwork of `assetUri` to `outputUri`, at most 256 px wide and high. Rejects when the
+   * Writes the artwork of `assetUri` to `outputUri` as a 256 × 256 px image. Rejects when the
    * asset cannot be read or the output cannot be written.
    */
   saveThumbnail(assetUri: string, outputUri: string): Promise<'saved' | 'noArtwork'>;

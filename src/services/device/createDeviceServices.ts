@@ -5,6 +5,7 @@ import { deviceAppHost } from './deviceAppHost';
 import { createDeviceAudioEngine } from './deviceAudioEngine';
 import { deviceFileStore } from './deviceFileStore';
 import { createDeviceGlobalEffect } from './deviceGlobalEffect';
+import { deviceMediaLibrary } from './deviceMediaLibrary';
 import { deviceSystemAudio } from './deviceSystemAudio';
 import { openDeviceDatabase } from './openDeviceDatabase';
 import { createRouteTracker } from './routeTracker';
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     audioEngine: createDeviceAudioEngine(routeTracker),
     fileStore: deviceFileStore,
     globalEffect: createDeviceGlobalEffect(routeTracker),
+    mediaLibrary: deviceMediaLibrary,
     systemAudio: deviceSystemAudio,
     openDatabase: openDeviceDatabase,
     generateUuid: randomUUID,
