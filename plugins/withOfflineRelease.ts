@@ -1,6 +1,7 @@
-import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
   xmlns:tools="http://schemas.android.com/tools">

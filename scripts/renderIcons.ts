@@ -1,10 +1,11 @@
 // Renders the PNG files in assets/ from assets/icon.svg. Needs `chromium` on PATH.
-import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
+import { chromium } from '@playwright/test';
+
 import { runCommand } from './commandError';
+import playwrightConfig from '../playwright.config';
 
 const ASSET_DIRECTORY = resolve(__dirname, '../assets');
 // A launcher shows the central 72 dp of the 108 dp canvas.
@@ -22,8 +23,7 @@ const STYLES_BY_FILE_NAME = {
 
 runCommand(async () => {
   const svg = readFileSync(resolve(ASSET_DIRECTORY, 'icon.svg'), 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     const page = await browser.newPage({ viewport: { width: 1024, height: 1024 } });
     for (const [fileName, style] of Object.entries(STYLES_BY_FILE_NAME)) {

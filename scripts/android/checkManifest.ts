@@ -1,7 +1,8 @@
-import { AndroidConfig } from 'expo/config-plugins';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { listLinkedProjects } from './autolinking';
 import { compareNames } from './compareNames';

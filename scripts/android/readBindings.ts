@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+
 import ts from 'typescript';
 
 import { describeEvent, describeFunction, describeName, describeShape } from './moduleMembers';

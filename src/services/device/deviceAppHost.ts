@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import type { AppHost } from '../appHost';
 
@@ -10,6 +10,13 @@ export const deviceAppHost: AppHost = {
     const subscription = AppState.addEventListener('change', (state) =>
       listener(state === 'active'),
     );
+    return () => subscription.remove();
+  },
+  interceptBack(handler) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handler();
+      return true;
+    });
     return () => subscription.remove();
   },
   getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),

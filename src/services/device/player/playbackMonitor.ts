@@ -32,6 +32,7 @@ export function createPlaybackMonitor(enqueueCommand: EnqueueCommand): PlaybackM
   let reportedStatus: EngineStatus | null = 'paused';
   let hasReportedEnd = false;
   let hasReportedError = false;
+  let hasCommandFailed = false;
 
   function reportStatus(status: EngineStatus): void {
     if (status === reportedStatus) return;
@@ -94,8 +95,10 @@ export function createPlaybackMonitor(enqueueCommand: EnqueueCommand): PlaybackM
       pendingCommandCount += 1;
       const hasSucceeded = await enqueueCommand(command);
       pendingCommandCount -= 1;
-      if (hasSucceeded) void enqueueCommand(readState);
-      else reportError();
+      // A failure stands until the next load, because a later `play` has nothing to play.
+      if (type === 'load' || !hasSucceeded) hasCommandFailed = !hasSucceeded;
+      if (hasCommandFailed) reportError();
+      void enqueueCommand(readState);
     },
   };
 }

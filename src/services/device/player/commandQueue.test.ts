@@ -1,0 +1,57 @@
+import { createTestEngine, flushCommands, SOURCE } from '../../../../test/device/createTestEngine';
+import TrackPlayer, { nativePlayer } from '../../../../test/device/fakeTrackPlayer';
+
+let engine;
+
+beforeEach(() => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  engine = createTestEngine();
+});
+
+async function loadSource() {
+  engine.load(SOURCE, 0);
+  await flushCommands();
+}
+
+test('concurrent commands share one setup that handles interruptions', async () => {
+  engine.play();
+  await loadSource();
+  expect(TrackPlayer.setupPlayer.mock.calls).toEqual([[{ autoHandleInterruptions: true }]]);
+});
+
+test('player_already_initialized counts as a successful setup', async () => {
+  const error = Object.assign(new Error(), { code: 'player_already_initialized' });
+  TrackPlayer.setupPlayer.mockRejectedValue(error);
+  await loadSource();
+  expect(nativePlayer.track).toMatchObject({ url: SOURCE.uri });
+});
+
+test('a failed setup is reported through onError', async () => {
+  const onError = jest.fn();
+  engine.onError(onError);
+  TrackPlayer.setupPlayer.mockRejectedValue(new Error());
+  await loadSource();
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('the next command retries a failed setup', async () => {
+  TrackPlayer.setupPlayer.mockRejectedValueOnce(new Error());
+  await loadSource();
+  await loadSource();
+  expect(nativePlayer.track).toMatchObject({ url: SOURCE.uri });
+});
+
+test('a failed load is reported although the following play succeeds', async () => {
+  const onError = jest.fn();
+  engine.onError(onError);
+  TrackPlayer.load.mockRejectedValue(new Error());
+  engine.load(SOURCE, 0);
+  engine.play();
+  await flushCommands();
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('pause resolves when the player rejects it', async () => {
+  TrackPlayer.pause.mockRejectedValue(new Error());
+  await expect(engine.pause()).resolves.toBeUndefined();
+});
