@@ -40,6 +40,7 @@ export function emitWiredRoute() {
   nativeModules.AmpdeckOutputRoute.emit('onRouteChange', WIRED_ROUTE);
 }
 
+/** @public The bindings call this when a test mocks `expo` with this file. */
 export function requireNativeModule(name) {
   return nativeModules[name];
 }

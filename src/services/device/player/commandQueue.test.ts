@@ -1,11 +1,18 @@
 import { createTestEngine, flushCommands, SOURCE } from '../../../../test/device/createTestEngine';
-import TrackPlayer, { nativePlayer } from '../../../../test/device/fakeTrackPlayer';
+import TrackPlayer, {
+  AppKilledPlaybackBehavior,
+  Capability,
+  nativePlayer,
+} from '../../../../test/device/fakeTrackPlayer';
 
 let engine;
+let onError;
 
 beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   engine = createTestEngine();
+  onError = jest.fn();
+  engine.onError(onError);
 });
 
 async function loadSource() {
@@ -19,6 +26,14 @@ test('concurrent commands share one setup that handles interruptions', async () 
   expect(TrackPlayer.setupPlayer.mock.calls).toEqual([[{ autoHandleInterruptions: true }]]);
 });
 
+test('setup enables background playback with a seek bar', async () => {
+  await loadSource();
+  expect(TrackPlayer.updateOptions.mock.lastCall[0]).toMatchObject({
+    android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback },
+    capabilities: expect.arrayContaining([Capability.SeekTo]),
+  });
+});
+
 test('player_already_initialized counts as a successful setup', async () => {
   const error = Object.assign(new Error(), { code: 'player_already_initialized' });
   TrackPlayer.setupPlayer.mockRejectedValue(error);
@@ -27,8 +42,6 @@ test('player_already_initialized counts as a successful setup', async () => {
 });
 
 test('a failed setup is reported through onError', async () => {
-  const onError = jest.fn();
-  engine.onError(onError);
   TrackPlayer.setupPlayer.mockRejectedValue(new Error());
   await loadSource();
   expect(onError).toHaveBeenCalledTimes(1);
@@ -42,8 +55,6 @@ test('the next command retries a failed setup', async () => {
 });
 
 test('a failed load is reported although the following play succeeds', async () => {
-  const onError = jest.fn();
-  engine.onError(onError);
   TrackPlayer.load.mockRejectedValue(new Error());
   engine.load(SOURCE, 0);
   engine.play();
