@@ -13,6 +13,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo/android',
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro compiles these packages from source. Their CommonJS builds break worklet closures.
+  moduleNameMapper: { '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '$1/src' },
   roots: ['src', 'test', 'scripts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,

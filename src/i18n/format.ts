@@ -29,3 +29,8 @@ export function formatPresetName(preset: EqPreset | null, language = i18n.langua
 export function formatArtist({ artist }: Pick<Track, 'artist'>): string {
   return artist ?? i18n.t('common.unknownArtist');
 }
+
+/** Joins the parts of a secondary line with a middle dot, omitting null parts. */
+export function joinDetails(...parts: (string | null)[]): string {
+  return parts.filter((part) => part !== null).join(' · ');
+}

@@ -1,11 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { StoreContext } from './storeContext';
+import type { AppHost } from '../services/appHost';
 
-export type LifecycleStore = StoreApi<{ isForeground: boolean }>;
+interface LifecycleState {
+  isForeground: boolean;
+  interceptBack: AppHost['interceptBack'];
+}
+
+export type LifecycleStore = StoreApi<LifecycleState>;
 
 export function createLifecycleStore({ services: { appHost } }: StoreContext): LifecycleStore {
-  const store = createStore(() => ({ isForeground: appHost.isForeground() }));
+  const store: LifecycleStore = createStore(() => ({
+    isForeground: appHost.isForeground(),
+    interceptBack: (handler) => appHost.interceptBack(handler),
+  }));
   appHost.onForegroundChange((isForeground) => store.setState({ isForeground }));
   return store;
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useTheme } from '../hooks/useTheme';
+import { colors, spacing } from '../theme/tokens';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action: ButtonProps;
+}
+
+/** An empty or error state: what happened, and one action that resolves it. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  const { accent } = useTheme();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Icon name={icon} size={72} color={accent} />
+      <Text variant="title" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text variant="paragraph" color={colors.textMuted} isCentered style={styles.message}>
+        {message}
+      </Text>
+      <Button style={styles.button} {...action} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
+  message: { maxWidth: 320 },
+  button: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+});

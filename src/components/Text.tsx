@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { colors } from '../theme/tokens';
+import { fonts, type TextVariant, typography } from '../theme/typography';
+
+const LARGE_FONT_SIZE = 18;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Overrides the variant's weight. */
+  weight?: keyof typeof fonts;
+  color?: string;
+  isCentered?: boolean;
+  /** Gives all digits one width, for numbers that change. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = colors.text,
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      // Like Android 14's nonlinear font scaling, large text grows less than small text.
+      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      style={[
+        typography[variant],
+        { color },
+        weight && { fontFamily: fonts[weight] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,50 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+
+import { Toast } from './Toast';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import { useStores } from '../hooks/useStores';
+import type { Toast as ToastContent } from '../store/toastStore';
+import { sizes, spacing } from '../theme/tokens';
+
+const CONFIRMATION_DURATION_MS = 2500;
+const READING_DURATION_MS = 6000;
+
+function presentToast({ type, message, action }: ToastContent): void {
+  const dismissingAction = action && {
+    label: action.label,
+    onPress(): void {
+      toast.dismiss(message);
+      action.onPress();
+    },
+  };
+  toast.custom(<Toast type={type} message={message} action={dismissingAction} />, {
+    // A repeated message updates its toast instead of adding another.
+    id: message,
+    duration: type === 'error' || action ? READING_DURATION_MS : CONFIRMATION_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Presents the toasts that the stores request, above the mini player. */
+export function ToastHost(): ReactNode {
+  const { toasts } = useStores();
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
+
+  useEffect(
+    () => toasts.subscribe(({ latestToast }) => latestToast && presentToast(latestToast)),
+    [toasts],
+  );
+
+  const barsHeight = isLandscape ? 0 : sizes.tabBar + sizes.miniPlayer;
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={insets.bottom + barsHeight + spacing.sm}
+      visibleToasts={1}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { IconName } from './Icon';
+import type { OutputRoute } from '../domain/output';
+
+export const ROUTE_ICONS: Record<OutputRoute, IconName> = {
+  speaker: 'phone-portrait-outline',
+  wired: 'headset-outline',
+  earbuds: 'ear-outline',
+  bluetooth: 'bluetooth-outline',
+};
