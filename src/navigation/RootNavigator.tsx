@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useSettingsStore } from '../hooks/useStores';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactNode {
+  const onboardingCompleted = useSettingsStore((state) => state.onboardingCompleted);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {onboardingCompleted ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
