@@ -17,3 +17,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+// The decoder takes Buffer as a sign of Node's full TextDecoder, but Expo installs a UTF-8-only one.
+// Loading it without Buffer selects the code that runs on Hermes.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return decoder;
+});

@@ -27,6 +27,7 @@ export const useBoostStore = createStoreHook('boost');
 export const useEqualizerStore = createStoreHook('equalizer');
 export const useLibraryStore = createStoreHook('library');
 export const useLifecycleStore = createStoreHook('lifecycle');
+export const useLyricsStore = createStoreHook('lyrics');
 export const useOtherAppsStore = createStoreHook('otherApps');
 export const usePlaybackStore = createStoreHook('playback');
 export const usePlaylistStore = createStoreHook('playlists');

@@ -7,6 +7,7 @@ import { createEffectStore, type EffectStore } from './effectStore';
 import { createEqualizerStore, type EqualizerStore } from './equalizerStore';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { createLifecycleStore, type LifecycleStore } from './lifecycleStore';
+import { createLyricsStore, type LyricsStore } from './lyricsStore';
 import { createOtherAppsStore, type OtherAppsStore } from './otherAppsStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createPlaylistStore, type PlaylistStore } from './playlistStore';
@@ -28,6 +29,7 @@ export interface Stores {
   equalizer: EqualizerStore;
   library: LibraryStore;
   lifecycle: LifecycleStore;
+  lyrics: LyricsStore;
   otherApps: OtherAppsStore;
   playback: PlaybackStore;
   playlists: PlaylistStore;
@@ -50,6 +52,7 @@ export function createStores(services: Services, repo: Repo): Stores {
   const library = createLibraryStore(context, { settings });
   const artwork = createArtworkStore(context, { library });
   const playlists = createPlaylistStore(context, { library });
+  const lyrics = createLyricsStore(context, { library });
   const scan = createScanStore(context, { lifecycle, library });
 
   const queue = createQueueStore(context, { library });
@@ -73,6 +76,7 @@ export function createStores(services: Services, repo: Repo): Stores {
     equalizer,
     library,
     lifecycle,
+    lyrics,
     otherApps,
     playback,
     playlists,

@@ -26,7 +26,8 @@ interface LibraryState extends LibraryQueries, ScanActions {
   /** The previous versions of the tracks that a scan last changed or deleted. */
   replacedTracks: readonly Track[];
   toggleFavorite(trackId: TrackId): void;
-  setLrcPath(trackId: TrackId, lrcPath: string | null): void;
+  /** Returns whether the change was stored. */
+  setLrcPath(trackId: TrackId, lrcPath: string | null): boolean;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -74,14 +75,18 @@ export function createLibraryStore(
     return trackIds.map(getTrack).filter((track) => track !== undefined);
   }
 
-  function editTrack(trackId: TrackId, edit: Partial<Pick<Track, 'isFavorite' | 'lrcPath'>>): void {
+  function editTrack(
+    trackId: TrackId,
+    edit: Partial<Pick<Track, 'isFavorite' | 'lrcPath'>>,
+  ): boolean {
     const track = getTrack(trackId);
-    if (!track) return;
+    if (!track) return false;
     index.setUserFields({ ...track, ...edit });
     notifySubscribers();
     unsavedTrackIds.add(trackId);
     const isSaved = runWrite(() => repo.tracks.saveTracks(getTracks([...unsavedTrackIds])));
     if (isSaved) unsavedTrackIds.clear();
+    return isSaved;
   }
 
   function applyFileChange({ trackId, file }: FileChange): Track {

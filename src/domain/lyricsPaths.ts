@@ -1,0 +1,12 @@
+import type { Track } from './track';
+
+/** Returns the path of the attached copy, relative to the document directory. */
+export function getAttachedLrcPath({ id, lrcPath }: Track): string {
+  return lrcPath ?? `lyrics/${id}.lrc`;
+}
+
+/** Returns the file:// URI of the .lrc file with the same directory and name as `audioPath`. */
+export function getSidecarLrcUri(audioPath: string): string {
+  const lrcPath = `${audioPath.replace(/\.[^./]*$/, '')}.lrc`;
+  return `file://${lrcPath.split('/').map(encodeURIComponent).join('/')}`;
+}

@@ -1,0 +1,38 @@
+import type { LyricLine } from './lyrics';
+
+/** The lines that share one time, such as a lyric and its translation. */
+export interface LyricRow {
+  timeMs: number;
+  /** Empty for an instrumental gap. */
+  texts: string[];
+}
+
+/** A shorter wait for the first line gets no instrumental row. */
+const MIN_INTRO_DURATION_MS = 5000;
+
+/** Groups sorted `lines` by time, merges consecutive gaps and adds a gap for a long intro. */
+export function groupLyricLines(lines: readonly LyricLine[]): LyricRow[] {
+  const textsByTime = new Map<number, Set<string>>();
+  if (lines[0] && lines[0].timeMs >= MIN_INTRO_DURATION_MS) textsByTime.set(0, new Set());
+  for (const { timeMs, text } of lines) {
+    const texts = textsByTime.get(timeMs) ?? new Set();
+    if (text !== '') texts.add(text);
+    textsByTime.set(timeMs, texts);
+  }
+  return [...textsByTime]
+    .map(([timeMs, texts]) => ({ timeMs, texts: [...texts] }))
+    .filter((row, index, rows) => row.texts.length > 0 || rows[index - 1]?.texts.length !== 0);
+}
+
+/** Returns the index of the last row with `timeMs <= positionMs`, or -1 (binary search). */
+export function findCurrentRowIndex(rows: readonly LyricRow[], positionMs: number): number {
+  let lowIndex = 0;
+  let highIndex = rows.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const row = rows[middleIndex];
+    if (row && row.timeMs <= positionMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex - 1;
+}
