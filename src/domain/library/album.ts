@@ -5,6 +5,9 @@ import { compareByDiscAndTrack, createArtistSortKey } from './sort';
 import { normalizeText } from './text';
 import type { Track, TrackId } from '../track';
 
+const FEATURED_ARTISTS = / \(?(feat|featuring|ft)\b.*/;
+const MIN_COMPILATION_ARTIST_COUNT = 4;
+
 export interface Album {
   /** The id of its first track. It finds the album for as long as that track belongs to it. */
   id: string;
@@ -35,7 +38,7 @@ function createArtistKey(artist: string | null): string | null {
   return artist && createArtistSortKey(normalizeText(artist));
 }
 
-/** Returns true when a disc and track number occurs in two groups, which one album never has. */
+/** Returns true when a disc and track number occurs in more than one of `groups`. */
 function hasNumberConflict(groups: readonly Track[][]): boolean {
   const groupsByNumber = new Map<string, Track[]>();
   for (const group of groups) {
@@ -49,14 +52,20 @@ function hasNumberConflict(groups: readonly Track[][]): boolean {
   return false;
 }
 
+function getMainArtistKey({ albumArtist, artistSortKey }: Track): string | null {
+  return createArtistKey(albumArtist) ?? artistSortKey?.replace(FEATURED_ARTISTS, '') ?? null;
+}
+
 /** Separates albums that share a title and a directory, as in a flat download directory. */
 function splitByArtist(tracks: Track[]): Track[][] {
-  const tagGroups = groupItems(tracks, (track) => track.albumArtist ?? track.artist);
-  if (tagGroups.size === 1) return [tracks];
-  const albumArtistKeys = new Set(tracks.map((track) => createArtistKey(track.albumArtist)));
-  albumArtistKeys.delete(null);
-  const groups = [...tagGroups.values()];
-  return albumArtistKeys.size > 1 || hasNumberConflict(groups) ? groups : [tracks];
+  if (new Set(tracks.map((track) => track.albumArtist ?? track.artist)).size === 1) return [tracks];
+  const groups = [...groupItems(tracks, getMainArtistKey).values()];
+  const taggedGroups = groups.filter((group) => group.some((track) => track.albumArtist !== null));
+  if (taggedGroups.length > 1) return groups;
+  // Numbers also repeat in a compilation without disc tags, which has few tracks for each artist.
+  const isCompilation =
+    groups.length >= MIN_COMPILATION_ARTIST_COUNT && tracks.length < 2 * groups.length;
+  return hasNumberConflict(groups) && !isCompilation ? groups : [tracks];
 }
 
 /** Joins the parts of one artist's album that are stored in several directories. */
