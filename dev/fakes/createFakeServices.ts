@@ -1,6 +1,8 @@
+import { FakeAccelerometer } from './FakeAccelerometer';
 import { FakeAppHost } from './FakeAppHost';
 import { FakeAudioEngine } from './FakeAudioEngine';
 import { FakeDatabaseFile } from './FakeDatabaseFile';
+import { FakeDisplay } from './FakeDisplay';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeGlobalEffect } from './FakeGlobalEffect';
 import { FakeMediaLibrary } from './FakeMediaLibrary';
@@ -8,9 +10,11 @@ import { FakeSystemAudio } from './FakeSystemAudio';
 import type { Services } from '../../src/services/services';
 
 export interface FakeServices extends Services {
+  accelerometer: FakeAccelerometer;
   appHost: FakeAppHost;
   audioEngine: FakeAudioEngine;
   databaseFile: FakeDatabaseFile;
+  display: FakeDisplay;
   fileStore: FakeFileStore;
   globalEffect: FakeGlobalEffect;
   mediaLibrary: FakeMediaLibrary;
@@ -20,9 +24,11 @@ export interface FakeServices extends Services {
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   const { databaseFile = new FakeDatabaseFile(), fileStore = new FakeFileStore() } = overrides;
   return {
+    accelerometer: new FakeAccelerometer(),
     appHost: new FakeAppHost(),
     audioEngine: new FakeAudioEngine(),
     databaseFile,
+    display: new FakeDisplay(),
     fileStore,
     globalEffect: new FakeGlobalEffect(),
     mediaLibrary: new FakeMediaLibrary(fileStore),

@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { createPartyRepo, type PartyRepo } from './partyRepo';
 import { createPlaybackRepo, type PlaybackRepo } from './playbackRepo';
 import { createPlaylistRepo, type PlaylistRepo } from './playlistRepo';
 import { createSettingsRepo, type SettingsRepo } from './settingsRepo';
@@ -7,6 +8,7 @@ import { createTrackRepo, type TrackRepo } from './trackRepo';
 
 /** All stored data. Every method is synchronous and throws when SQLite reports an error. */
 export interface Repo {
+  party: PartyRepo;
   playback: PlaybackRepo;
   playlists: PlaylistRepo;
   settings: SettingsRepo;
@@ -16,6 +18,7 @@ export interface Repo {
 
 export function createRepo(database: Database): Repo {
   return {
+    party: createPartyRepo(database),
     playback: createPlaybackRepo(database),
     playlists: createPlaylistRepo(database),
     settings: createSettingsRepo(database),

@@ -29,6 +29,7 @@ export const useLibraryStore = createStoreHook('library');
 export const useLifecycleStore = createStoreHook('lifecycle');
 export const useLyricsStore = createStoreHook('lyrics');
 export const useOtherAppsStore = createStoreHook('otherApps');
+export const usePartyStore = createStoreHook('party');
 export const usePlaybackStore = createStoreHook('playback');
 export const usePlaylistStore = createStoreHook('playlists');
 export const useProfileStore = createStoreHook('profiles');

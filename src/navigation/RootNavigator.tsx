@@ -5,6 +5,7 @@ import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useSettingsStore } from '../hooks/useStores';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PartyScreen } from '../screens/party/PartyScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactNode {
       {onboardingCompleted ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Party" component={PartyScreen} options={{ animation: 'fade' }} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -1,5 +1,7 @@
+import type { Accelerometer } from './accelerometer';
 import type { AppHost } from './appHost';
 import type { AudioEngine } from './audioEngine';
+import type { Display } from './display';
 import type { FileStore } from './fileStore';
 import type { GlobalEffect } from './globalEffect';
 import type { MediaLibrary } from './mediaLibrary';
@@ -8,8 +10,10 @@ import type { Database } from '../database/database';
 
 /** Everything outside the JavaScript runtime. An entry point creates these and hands them in. */
 export interface Services {
+  accelerometer: Accelerometer;
   appHost: AppHost;
   audioEngine: AudioEngine;
+  display: Display;
   fileStore: FileStore;
   globalEffect: GlobalEffect;
   mediaLibrary: MediaLibrary;

@@ -1,6 +1,7 @@
 import { type ArtworkStore, createArtworkStore } from './artworkStore';
 import { type BoostStore, createBoostStore } from './boostStore';
 import { connectAutoAdvance } from './connectAutoAdvance';
+import { connectPartySession } from './connectPartySession';
 import { connectPlaybackPersistence } from './connectPlaybackPersistence';
 import { connectRemoteCommands } from './connectRemoteCommands';
 import { createEffectStore, type EffectStore } from './effectStore';
@@ -9,6 +10,7 @@ import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { createLifecycleStore, type LifecycleStore } from './lifecycleStore';
 import { createLyricsStore, type LyricsStore } from './lyricsStore';
 import { createOtherAppsStore, type OtherAppsStore } from './otherAppsStore';
+import { createPartyStore, type PartyStore } from './partyStore';
 import { createPlaybackStore, type PlaybackStore } from './playbackStore';
 import { createPlaylistStore, type PlaylistStore } from './playlistStore';
 import { createProfileStore, type ProfileStore } from './profileStore';
@@ -31,6 +33,7 @@ export interface Stores {
   lifecycle: LifecycleStore;
   lyrics: LyricsStore;
   otherApps: OtherAppsStore;
+  party: PartyStore;
   playback: PlaybackStore;
   playlists: PlaylistStore;
   profiles: ProfileStore;
@@ -69,6 +72,9 @@ export function createStores(services: Services, repo: Repo): Stores {
   const otherApps = createOtherAppsStore(context, { lifecycle, settings, effects, playback });
   const systemLevels = createSystemLevelStore(context, { lifecycle, profiles });
 
+  const party = createPartyStore(context);
+  connectPartySession(context, { lifecycle, party });
+
   return {
     artwork,
     boost,
@@ -78,6 +84,7 @@ export function createStores(services: Services, repo: Repo): Stores {
     lifecycle,
     lyrics,
     otherApps,
+    party,
     playback,
     playlists,
     profiles,

@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import TrackPlayer from 'react-native-track-player';
 
+import { deviceAccelerometer } from './deviceAccelerometer';
 import { deviceAppHost } from './deviceAppHost';
 import { createDeviceAudioEngine } from './deviceAudioEngine';
+import { deviceDisplay } from './deviceDisplay';
 import { deviceFileStore } from './deviceFileStore';
 import { createDeviceGlobalEffect } from './deviceGlobalEffect';
 import { deviceMediaLibrary } from './deviceMediaLibrary';
@@ -21,8 +23,10 @@ export function createDeviceServices(): Services {
   TrackPlayer.registerPlaybackService(() => runPlaybackService);
   const routeTracker = createRouteTracker();
   return {
+    accelerometer: deviceAccelerometer,
     appHost: deviceAppHost,
     audioEngine: createDeviceAudioEngine(routeTracker),
+    display: deviceDisplay,
     fileStore: deviceFileStore,
     globalEffect: createDeviceGlobalEffect(routeTracker),
     mediaLibrary: deviceMediaLibrary,

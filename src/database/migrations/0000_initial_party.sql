@@ -41,6 +41,14 @@ CREATE TABLE `tracks` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `tracks_path_unique` ON `tracks` (`path`);--> statement-breakpoint
+CREATE TABLE `party_config` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`palette` text NOT NULL,
+	`intensity` integer NOT NULL,
+	`strobe_hz` integer NOT NULL,
+	`shake_toggle` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `playback_queue` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`entries` text NOT NULL,
@@ -53,6 +61,17 @@ CREATE TABLE `playback_state` (
 	`current_entry_id` integer,
 	`position_ms` integer NOT NULL,
 	`repeat` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ringtone_clips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_track_id` integer NOT NULL,
+	`name` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`fade_in` integer NOT NULL,
+	`output_uri` text NOT NULL,
+	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `settings` (

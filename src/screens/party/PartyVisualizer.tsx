@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { StrobeBackdrop } from './StrobeBackdrop';
+import { Deck } from '../../components/deck/Deck';
+import { useDeckMotion } from '../../components/deck/useDeckMotion';
+import { Text } from '../../components/Text';
+import { useCurrentTrack } from '../../hooks/useCurrentTrack';
+import { formatArtist } from '../../i18n/format';
+import { colors, radii, spacing } from '../../theme/tokens';
+
+const MAX_RING_SIZE = 320;
+
+/** The spectrum ring, as large as fits, above the current track's title. */
+export function PartyVisualizer(): ReactNode {
+  const { t } = useTranslation();
+  const track = useCurrentTrack();
+  const motion = useDeckMotion('ring');
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const ringSize = Math.min(area.width, area.height - captionHeight - spacing.xs, MAX_RING_SIZE);
+  return (
+    <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={styles.area}>
+      {ringSize > 0 && (
+        <StrobeBackdrop style={styles.ring}>
+          <Deck deckStyle="ring" size={ringSize} track={track} motion={motion} />
+        </StrobeBackdrop>
+      )}
+      <StrobeBackdrop
+        onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
+        style={styles.caption}
+      >
+        <Text variant="title" isCentered numberOfLines={1}>
+          {track?.title ?? t('party.nothingPlaying')}
+        </Text>
+        <Text
+          variant="label"
+          weight="regular"
+          color={colors.textMuted}
+          isCentered
+          numberOfLines={track ? 1 : 2}
+        >
+          {track ? formatArtist(track) : t('party.nothingPlayingHint')}
+        </Text>
+      </StrobeBackdrop>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  ring: { borderRadius: radii.pill },
+  caption: { maxWidth: '100%', paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+});

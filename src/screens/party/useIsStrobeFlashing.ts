@@ -1,0 +1,6 @@
+import { isStrobeFlashing } from '../../domain/strobe';
+import { usePartyStore } from '../../hooks/useStores';
+
+export function useIsStrobeFlashing(): boolean {
+  return usePartyStore((state) => isStrobeFlashing(state.strobe));
+}

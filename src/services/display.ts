@@ -1,0 +1,4 @@
+export interface Display {
+  /** Disables the screen timeout until the returned function is called. */
+  keepAwake(): () => void;
+}
