@@ -6,6 +6,7 @@ import { FakeDisplay } from './FakeDisplay';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeGlobalEffect } from './FakeGlobalEffect';
 import { FakeMediaLibrary } from './FakeMediaLibrary';
+import { FakeRingtoneService } from './FakeRingtoneService';
 import { FakeSystemAudio } from './FakeSystemAudio';
 import type { Services } from '../../src/services/services';
 
@@ -18,20 +19,26 @@ export interface FakeServices extends Services {
   fileStore: FakeFileStore;
   globalEffect: FakeGlobalEffect;
   mediaLibrary: FakeMediaLibrary;
+  ringtoneService: FakeRingtoneService;
   systemAudio: FakeSystemAudio;
 }
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
-  const { databaseFile = new FakeDatabaseFile(), fileStore = new FakeFileStore() } = overrides;
+  const {
+    appHost = new FakeAppHost(),
+    databaseFile = new FakeDatabaseFile(),
+    fileStore = new FakeFileStore(),
+  } = overrides;
   return {
     accelerometer: new FakeAccelerometer(),
-    appHost: new FakeAppHost(),
+    appHost,
     audioEngine: new FakeAudioEngine(),
     databaseFile,
     display: new FakeDisplay(),
     fileStore,
     globalEffect: new FakeGlobalEffect(),
     mediaLibrary: new FakeMediaLibrary(fileStore),
+    ringtoneService: new FakeRingtoneService(appHost, fileStore),
     systemAudio: new FakeSystemAudio(),
     openDatabase: () => databaseFile.openDatabase(),
     generateUuid: () => crypto.randomUUID(),

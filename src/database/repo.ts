@@ -1,3 +1,4 @@
+import { type ClipRepo, createClipRepo } from './clipRepo';
 import type { Database } from './database';
 import { createPartyRepo, type PartyRepo } from './partyRepo';
 import { createPlaybackRepo, type PlaybackRepo } from './playbackRepo';
@@ -8,6 +9,7 @@ import { createTrackRepo, type TrackRepo } from './trackRepo';
 
 /** All stored data. Every method is synchronous and throws when SQLite reports an error. */
 export interface Repo {
+  clips: ClipRepo;
   party: PartyRepo;
   playback: PlaybackRepo;
   playlists: PlaylistRepo;
@@ -18,6 +20,7 @@ export interface Repo {
 
 export function createRepo(database: Database): Repo {
   return {
+    clips: createClipRepo(database),
     party: createPartyRepo(database),
     playback: createPlaybackRepo(database),
     playlists: createPlaylistRepo(database),

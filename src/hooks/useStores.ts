@@ -24,6 +24,8 @@ function createStoreHook<Name extends keyof Stores>(name: Name): StoreHook<Name>
 
 export const useArtworkStore = createStoreHook('artwork');
 export const useBoostStore = createStoreHook('boost');
+export const useClipPreviewStore = createStoreHook('clipPreview');
+export const useClipStore = createStoreHook('clips');
 export const useEqualizerStore = createStoreHook('equalizer');
 export const useLibraryStore = createStoreHook('library');
 export const useLifecycleStore = createStoreHook('lifecycle');
@@ -38,4 +40,6 @@ export const useScanStore = createStoreHook('scan');
 export const useSettingsStore = createStoreHook('settings');
 export const useSleepTimerStore = createStoreHook('sleepTimer');
 export const useSystemLevelStore = createStoreHook('systemLevels');
+export const useSystemRingtoneStore = createStoreHook('systemRingtone');
 export const useToastStore = createStoreHook('toasts');
+export const useWaveformStore = createStoreHook('waveform');

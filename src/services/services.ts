@@ -5,6 +5,7 @@ import type { Display } from './display';
 import type { FileStore } from './fileStore';
 import type { GlobalEffect } from './globalEffect';
 import type { MediaLibrary } from './mediaLibrary';
+import type { RingtoneService } from './ringtoneService';
 import type { SystemAudio } from './systemAudio';
 import type { Database } from '../database/database';
 
@@ -17,6 +18,7 @@ export interface Services {
   fileStore: FileStore;
   globalEffect: GlobalEffect;
   mediaLibrary: MediaLibrary;
+  ringtoneService: RingtoneService;
   systemAudio: SystemAudio;
   /** Resolves to a migrated database. Rejects, leaving the file intact, when it cannot be opened. */
   openDatabase(): Promise<Database>;

@@ -1,5 +1,7 @@
 import { type ArtworkStore, createArtworkStore } from './artworkStore';
 import { type BoostStore, createBoostStore } from './boostStore';
+import { type ClipPreviewStore, createClipPreviewStore } from './clipPreviewStore';
+import { type ClipStore, createClipStore } from './clipStore';
 import { connectAutoAdvance } from './connectAutoAdvance';
 import { connectPartySession } from './connectPartySession';
 import { connectPlaybackPersistence } from './connectPlaybackPersistence';
@@ -20,13 +22,17 @@ import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSleepTimerStore, type SleepTimerStore } from './sleepTimerStore';
 import { createStoreContext } from './storeContext';
 import { createSystemLevelStore, type SystemLevelStore } from './systemLevelStore';
+import { createSystemRingtoneStore, type SystemRingtoneStore } from './systemRingtoneStore';
 import { createToastStore, type ToastStore } from './toastStore';
+import { createWaveformStore, type WaveformStore } from './waveformStore';
 import type { Repo } from '../database/repo';
 import type { Services } from '../services/services';
 
 export interface Stores {
   artwork: ArtworkStore;
   boost: BoostStore;
+  clipPreview: ClipPreviewStore;
+  clips: ClipStore;
   effects: EffectStore;
   equalizer: EqualizerStore;
   library: LibraryStore;
@@ -42,7 +48,9 @@ export interface Stores {
   settings: SettingsStore;
   sleepTimer: SleepTimerStore;
   systemLevels: SystemLevelStore;
+  systemRingtone: SystemRingtoneStore;
   toasts: ToastStore;
+  waveform: WaveformStore;
 }
 
 /** Creates the stores in dependency order. They live as long as the JavaScript runtime. */
@@ -75,9 +83,16 @@ export function createStores(services: Services, repo: Repo): Stores {
   const party = createPartyStore(context);
   connectPartySession(context, { lifecycle, party });
 
+  const waveform = createWaveformStore(context);
+  const clips = createClipStore(context);
+  const clipPreview = createClipPreviewStore(context, { lifecycle, playback, sleepTimer });
+  const systemRingtone = createSystemRingtoneStore(context, { lifecycle });
+
   return {
     artwork,
     boost,
+    clipPreview,
+    clips,
     effects,
     equalizer,
     library,
@@ -93,6 +108,8 @@ export function createStores(services: Services, repo: Repo): Stores {
     settings,
     sleepTimer,
     systemLevels,
+    systemRingtone,
     toasts,
+    waveform,
   };
 }

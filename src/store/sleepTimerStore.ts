@@ -19,6 +19,8 @@ interface SleepTimerState {
   cancelTimer(): void;
   /** Must run before the queue advances, so that the next track loads paused. */
   handleTrackEnd(): void;
+  /** Applies the timer's fade level again, after another store has changed the engine's. */
+  restoreFade(): void;
 }
 
 export type SleepTimerStore = StoreApi<SleepTimerState>;
@@ -40,6 +42,7 @@ export function createSleepTimerStore(
     },
     startEndOfTrackTimer: () => setTimer({ state: 'running', mode: 'endOfTrack' }),
     cancelTimer: () => setTimer({ state: 'idle' }),
+    restoreFade: () => audioEngine.setFade(fadeLevel, 0),
     handleTrackEnd() {
       const { timer } = get();
       if (timer.state === 'running' && timer.mode === 'endOfTrack') void fireTimer();

@@ -8,6 +8,7 @@ import { deviceDisplay } from './deviceDisplay';
 import { deviceFileStore } from './deviceFileStore';
 import { createDeviceGlobalEffect } from './deviceGlobalEffect';
 import { deviceMediaLibrary } from './deviceMediaLibrary';
+import { deviceRingtoneService } from './deviceRingtoneService';
 import { deviceSystemAudio } from './deviceSystemAudio';
 import { openDeviceDatabase } from './openDeviceDatabase';
 import { createRouteTracker } from './routeTracker';
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     fileStore: deviceFileStore,
     globalEffect: createDeviceGlobalEffect(routeTracker),
     mediaLibrary: deviceMediaLibrary,
+    ringtoneService: deviceRingtoneService,
     systemAudio: deviceSystemAudio,
     openDatabase: openDeviceDatabase,
     generateUuid: randomUUID,
