@@ -6,6 +6,7 @@ import { TabNavigator } from './TabNavigator';
 import { useSettingsStore } from '../hooks/useStores';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PartyScreen } from '../screens/party/PartyScreen';
+import { TrimmerScreen } from '../screens/trimmer/TrimmerScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactNode {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Party" component={PartyScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Trimmer" component={TrimmerScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { SettingsStackParams } from './routes';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
+import { RingtonesScreen } from '../screens/ringtones/RingtonesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<SettingsStackParams>();
@@ -12,6 +13,7 @@ export function SettingsNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
+      <Stack.Screen name="Ringtones" component={RingtonesScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>

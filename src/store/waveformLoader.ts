@@ -17,6 +17,8 @@ export interface Waveform {
   /** The peaks of the zoomed view, indexed from the start of the source. */
   peaks: Peaks;
   overviewPeaks: Peaks;
+  /** The largest peak decoded so far. */
+  maxPeak: number;
   isUndecodable: boolean;
 }
 
@@ -38,16 +40,19 @@ export function startWaveformLoader(
   let visibleSpan = getVisibleSpan(0, durationMs);
   /** The index of the next peak of the running request. */
   let nextIndex = 0;
+  let maxPeak = 0;
 
   function addOverviewPeaks(newPeaks: number[]): void {
     overviewPeaks.push(...newPeaks);
-    onChange({ overviewPeaks: [...overviewPeaks] });
+    maxPeak = Math.max(maxPeak, ...newPeaks);
+    onChange({ overviewPeaks: [...overviewPeaks], maxPeak });
   }
 
   function addPeaks(newPeaks: number[]): void {
     peaks.splice(nextIndex, newPeaks.length, ...newPeaks);
     nextIndex += newPeaks.length;
-    onChange({ peaks: [...peaks] });
+    maxPeak = Math.max(maxPeak, ...newPeaks);
+    onChange({ peaks: [...peaks], maxPeak });
   }
 
   async function loadOverview(): Promise<void> {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoreContext } from './storeContext';
 import { startWaveformLoader, type Waveform, type WaveformLoader } from './waveformLoader';
 
-const EMPTY_WAVEFORM: Waveform = { peaks: [], overviewPeaks: [], isUndecodable: false };
+const EMPTY_WAVEFORM: Waveform = { peaks: [], overviewPeaks: [], maxPeak: 0, isUndecodable: false };
 
 interface WaveformState extends Waveform {
   /** Starts decoding with the viewport at the start of the source. */

@@ -7,6 +7,7 @@ import { SheetSection } from './SheetSection';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTheme } from '../../hooks/useTheme';
 import { colors, spacing } from '../../theme/tokens';
+import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -20,6 +21,8 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Replaces the cancel button. */
+  secondaryAction?: ButtonProps;
   onConfirm(): void;
   /** Also called when the sheet is dismissed. */
   onCancel(): void;
@@ -35,6 +38,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
+  secondaryAction,
   onConfirm,
   onCancel,
   children,
@@ -67,6 +71,7 @@ export function ConfirmSheet({
             label: cancelLabel ?? t('common.cancel'),
             variant: 'secondary',
             onPress: onCancel,
+            ...secondaryAction,
           }}
           right={{ label: confirmLabel, variant: confirmVariant, onPress: onConfirm }}
         />
