@@ -50,6 +50,7 @@ export function SheetTextField({
         {label}
       </Text>
       <BottomSheetTextInput
+        ref={inputRef}
         aria-label={label}
         cursorColor={accent}
         selectionColor={applyAlpha(accent, 0.4)}
