@@ -8,7 +8,7 @@ import { useTheme } from '../hooks/useTheme';
 import type { Theme } from '../theme/themes';
 import { applyAlpha, colors, radii, sizes, spacing } from '../theme/tokens';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger';
 
 export interface ButtonProps {
   label: string;
@@ -21,6 +21,7 @@ export interface ButtonProps {
 }
 
 function getSurfaceStyle(variant: ButtonVariant, { accent }: Theme): ViewStyle {
+  if (variant === 'text') return { borderWidth: 0 };
   if (variant === 'secondary') {
     return { backgroundColor: applyAlpha(accent, 0.12), borderColor: applyAlpha(accent, 0.35) };
   }
@@ -38,7 +39,8 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const theme = useTheme();
-  const contentColor = variant === 'secondary' ? theme.accentLight : colors.textOnAccent;
+  const isFilled = variant === 'primary' || variant === 'danger';
+  const contentColor = isFilled ? colors.textOnAccent : theme.accentLight;
   return (
     <ScalingPressable
       aria-label={label}
