@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { RootNavigator } from './RootNavigator';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { SheetHost } from '../components/sheet/SheetHost';
+import { BoostConfirmSheet } from '../components/sound/BoostConfirmSheet';
 import { ToastHost } from '../components/ToastHost';
 import { useSettingsStore } from '../hooks/useStores';
 import { ThemeContext } from '../hooks/useTheme';
@@ -21,6 +22,7 @@ export function AppShell(): ReactNode {
         <NavigationContainer theme={DarkTheme}>
           <SheetHost>
             <RootNavigator />
+            <BoostConfirmSheet />
           </SheetHost>
         </NavigationContainer>
         <ToastHost />
