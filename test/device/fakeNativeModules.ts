@@ -31,6 +31,12 @@ export const nativeModules = {
     getRoute: () => ({ device: { type: 'speaker', name: 'Phone' }, revision: 0 }),
   }),
   AmpdeckPlayerEffects: createFakeModule({ setParameters() {} }),
+  AmpdeckRingtone: createFakeModule({
+    async readPeaks() {},
+    async cancelPeaks() {},
+    async exportClip() {},
+    async setRingtone() {},
+  }),
   AmpdeckSystemLevels: createFakeModule({ getLevel() {}, setIndex() {} }),
 };
 
