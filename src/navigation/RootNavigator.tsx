@@ -6,6 +6,8 @@ import { TabNavigator } from './TabNavigator';
 import { useSettingsStore } from '../hooks/useStores';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PartyScreen } from '../screens/party/PartyScreen';
+import { TrackPickerScreen } from '../screens/playlist/TrackPickerScreen';
+import { QueueScreen } from '../screens/queue/QueueScreen';
 import { TrimmerScreen } from '../screens/trimmer/TrimmerScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -17,6 +19,8 @@ export function RootNavigator(): ReactNode {
       {onboardingCompleted ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Queue" component={QueueScreen} />
+          <Stack.Screen name="TrackPicker" component={TrackPickerScreen} />
           <Stack.Screen name="Party" component={PartyScreen} options={{ animation: 'fade' }} />
           <Stack.Screen name="Trimmer" component={TrimmerScreen} />
         </>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { selectCollageTracks } from '../../domain/collage';
-import { splitIntoBatches } from '../../domain/library/collections';
 import type { Playlist } from '../../domain/playlist';
 import { useLibraryStore } from '../../hooks/useStores';
 import { Artwork } from '../track/Artwork';
@@ -29,7 +28,7 @@ export function PlaylistCover({ playlist, size, radius }: PlaylistCoverProps): R
   if (trackIds.length <= 1) return <Artwork trackId={trackIds[0]} size={size} radius={radius} />;
   return (
     <View style={[styles.collage, { width: size, borderRadius: radius }]}>
-      {splitIntoBatches(trackIds, 2).map(([leftId, rightId], rowIndex) => (
+      {[trackIds.slice(0, 2), trackIds.slice(2)].map(([leftId, rightId], rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           <Artwork trackId={leftId} size={size / 2} radius={0} />
           <Artwork trackId={rightId} size={size / 2} radius={0} />

@@ -10,6 +10,7 @@ import { SheetOption } from '../sheet/SheetOption';
 
 interface TrackMenuOptionsProps {
   track: Track;
+  hidesAlbumOption: boolean;
   onAddToPlaylist(): void;
   /** Called before the action of any option. */
   onSelect(): void;
@@ -17,6 +18,7 @@ interface TrackMenuOptionsProps {
 
 export function TrackMenuOptions({
   track,
+  hidesAlbumOption,
   onAddToPlaylist,
   onSelect,
 }: TrackMenuOptionsProps): ReactNode {
@@ -71,6 +73,7 @@ export function TrackMenuOptions({
         ? renderOption('heart', t('library.menu.removeFavorite'), handleFavorite)
         : renderOption('heart-outline', t('library.menu.addFavorite'), handleFavorite)}
       {album &&
+        !hidesAlbumOption &&
         renderOption('disc-outline', t('library.menu.goToAlbum'), () => openAlbum(album.id))}
       {isAvailable && renderOption('cut-outline', t('library.menu.trimRingtone'), openTrimmer)}
       {renderOption('document-text-outline', t('library.menu.attachLyrics'), () =>

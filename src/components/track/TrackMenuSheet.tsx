@@ -15,6 +15,7 @@ interface TrackMenuSheetProps {
   /** Null closes the menu. Keep the component mounted, because it also holds the follow-up sheets. */
   trackId: TrackId | null;
   onClose(): void;
+  hidesAlbumOption?: boolean;
   /** Additional `SheetOption` rows, shown last. Their handlers must close the menu. */
   children?: ReactNode;
 }
@@ -27,7 +28,12 @@ function describeTrack(track: Track): string {
   );
 }
 
-export function TrackMenuSheet({ trackId, onClose, children }: TrackMenuSheetProps): ReactNode {
+export function TrackMenuSheet({
+  trackId,
+  onClose,
+  hidesAlbumOption = false,
+  children,
+}: TrackMenuSheetProps): ReactNode {
   const track = useLibraryStore((state) =>
     trackId === null ? undefined : state.getTrack(trackId),
   );
@@ -43,6 +49,7 @@ export function TrackMenuSheet({ trackId, onClose, children }: TrackMenuSheetPro
             </View>
             <TrackMenuOptions
               track={track}
+              hidesAlbumOption={hidesAlbumOption}
               onAddToPlaylist={() => setPickerTrackId(track.id)}
               onSelect={onClose}
             />

@@ -12,9 +12,13 @@ import { applyAlpha, colors, DISABLED_OPACITY, sizes, spacing } from '../../them
 import { PressableRow, type PressableRowProps } from '../PressableRow';
 import { Text } from '../Text';
 
-interface TrackRowProps extends Omit<PressableRowProps, 'style' | 'children'> {
+export interface TrackRowProps extends Omit<PressableRowProps, 'style' | 'children'> {
   track: Track;
   isCurrent?: boolean;
+  /** Replaces the artwork. */
+  thumbnail?: ReactNode;
+  /** Replaces the artist and the album. */
+  subtitle?: string;
   /** Controls beside the pressable area, such as a drag handle or a menu button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -24,6 +28,8 @@ interface TrackRowProps extends Omit<PressableRowProps, 'style' | 'children'> {
 export function TrackRow({
   track,
   isCurrent = false,
+  thumbnail = <Artwork trackId={track.id} size={48} />,
+  subtitle = joinDetails(formatArtist(track), track.album),
   leading,
   trailing,
   ...pressableProps
@@ -31,9 +37,7 @@ export function TrackRow({
   const { t } = useTranslation();
   const { accent } = useTheme();
   const duration = formatDuration(track.durationMs);
-  const details = track.isAvailable
-    ? joinDetails(formatArtist(track), track.album)
-    : t('common.playback.unavailable');
+  const details = track.isAvailable ? subtitle : t('common.playback.unavailable');
 
   return (
     <View style={[styles.row, isCurrent && { backgroundColor: applyAlpha(accent, 0.09) }]}>
@@ -49,7 +53,7 @@ export function TrackRow({
         ]}
         {...pressableProps}
       >
-        <Artwork trackId={track.id} size={48} />
+        {thumbnail}
         <View style={styles.labels}>
           <Text variant="row" color={isCurrent ? accent : colors.text} numberOfLines={1}>
             {track.title}

@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { FastScrollList } from '../../components/list/FastScrollList';
+import { spacing } from '../../theme/tokens';
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_COLUMN_WIDTH = 140;
+const CELL_PADDING = spacing.sm;
+const GRID_PADDING = spacing.gutter - CELL_PADDING;
+
+interface CardGridProps<Item> {
+  /** The results of `query`. */
+  items: readonly Item[];
+  query: string;
+  getScrollLabel(item: Item): string;
+  renderCard(item: Item, cardWidth: number): ReactNode;
+}
+
+/** A grid with as many columns as its width allows. */
+export function CardGrid<Item extends { id: string }>({
+  items,
+  query,
+  getScrollLabel,
+  renderCard,
+}: CardGridProps<Item>): ReactNode {
+  const { width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const contentWidth = width - 2 * GRID_PADDING;
+  const columnCount = Math.max(Math.floor(contentWidth / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
+  // An even width gives the tiles of a collage whole sizes.
+  const cardWidth = 2 * Math.floor(contentWidth / columnCount / 2 - CELL_PADDING);
+
+  return (
+    // A hidden screen reports a width of 0.
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
+      style={styles.grid}
+    >
+      <FastScrollList
+        items={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
+        numColumns={columnCount}
+        contentContainerStyle={styles.content}
+        scrollResetKey={query}
+        getScrollLabel={getScrollLabel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: GRID_PADDING },
+  cell: { alignItems: 'center', paddingVertical: CELL_PADDING },
+});
