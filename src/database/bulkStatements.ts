@@ -1,19 +1,9 @@
 // These statements pass rows as JSON. Drizzle and expo-sqlite otherwise convert each value on its
 // own, which dominates the time for thousands of rows, and each row count needs its own statement.
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
-
-/** Returns an expression for the JSON text of an object with the keys of `columns`. */
-export function buildJsonObject(columns: Record<string, SQLiteColumn>): SQL<string> {
-  const properties = Object.entries(columns).map(([key, column]) =>
-    column.dataType === 'boolean'
-      ? sql`${key}, json(iif(${column}, 'true', 'false'))`
-      : sql`${key}, ${column}`,
-  );
-  return sql`json_object(${sql.join(properties, sql`, `)})`;
-}
 
 /** Prepares one atomic statement that inserts rows, or updates those with the same `primaryKey`. */
 export function prepareBulkUpsert<Table extends SQLiteTable>(
@@ -22,7 +12,7 @@ export function prepareBulkUpsert<Table extends SQLiteTable>(
   primaryKey: SQLiteColumn,
 ): (rows: readonly Table['$inferSelect'][]) => void {
   const columns = Object.entries(getTableColumns(table));
-  const values = columns.map(([key]) => sql`value ->> ${key}`);
+  const values = columns.map((_column, index) => sql.raw(`value ->> '$[${index}]'`));
   const updates = columns
     .filter(([, column]) => column !== primaryKey)
     .map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
@@ -33,8 +23,9 @@ export function prepareBulkUpsert<Table extends SQLiteTable>(
     .select(sql`select ${sql.join(values, sql`, `)} from ${source}`)
     .onConflictDoUpdate({ target: primaryKey, set: Object.fromEntries(updates) })
     .prepare();
+  const getValues = (row: Record<string, unknown>): unknown[] => columns.map(([key]) => row[key]);
   return (rows) => {
-    if (rows.length > 0) statement.run({ json: JSON.stringify(rows) });
+    if (rows.length > 0) statement.run({ json: JSON.stringify(rows.map(getValues)) });
   };
 }
 

@@ -1,6 +1,6 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { buildJsonObject, prepareBulkDelete, prepareBulkUpsert } from './bulkStatements';
+import { prepareBulkDelete, prepareBulkUpsert } from './bulkStatements';
 import type { Database } from './database';
 import { playlistItems, playlists } from './schema/library';
 import { diffItems, type Playlist, type PlaylistItem } from '../domain/playlist';
@@ -17,12 +17,12 @@ export function createPlaylistRepo(database: Database): PlaylistRepo {
   const upsertItems = prepareBulkUpsert(database, playlistItems, playlistItems.id);
   const deleteItems = prepareBulkDelete(database, playlistItems, playlistItems.id);
 
-  const { playlistId: playlistIdColumn, ...itemColumns } = getTableColumns(playlistItems);
-  const itemJson = buildJsonObject(itemColumns);
+  const { id, trackId, position } = playlistItems;
+  const itemJson = sql`json_object('id', ${id}, 'trackId', ${trackId}, 'position', ${position})`;
   const selectItems = database
-    .select({ json: sql<string>`json_group_array(${itemJson} order by ${itemColumns.position})` })
+    .select({ json: sql<string>`json_group_array(${itemJson} order by ${position})` })
     .from(playlistItems)
-    .where(eq(playlistIdColumn, sql.placeholder('playlistId')))
+    .where(eq(playlistItems.playlistId, sql.placeholder('playlistId')))
     .prepare();
 
   function loadItems(playlistId: string): PlaylistItem[] {

@@ -1,7 +1,7 @@
 import type { MediaAsset } from '../domain/library/mediaAsset';
 
 /** The first page is small so that it shows at once. Each page runs the whole query again. */
-export const FIRST_PAGE_SIZE = 200;
+export const FIRST_PAGE_SIZE = 100;
 export const PAGE_SIZE = 2000;
 
 export type MediaPermission = 'undetermined' | 'granted' | 'denied';

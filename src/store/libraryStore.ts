@@ -15,7 +15,7 @@ interface ScanActions {
   getAllTracks(): Track[];
   saveFiles(changes: readonly FileChange[]): void;
   markUnavailable(trackIds: readonly TrackId[]): void;
-  /** Merges the results of the two actions above into the track list and the albums. */
+  /** Merges the results of the two actions above into the lists and the albums. */
   refreshLists(): void;
   deleteTracks(trackIds: readonly TrackId[]): void;
 }
@@ -61,7 +61,6 @@ export function createLibraryStore(
       const tracks = getTracks(trackIds);
       runScanWrite(() => repo.tracks.deleteTracks(trackIds));
       index.deleteTracks(trackIds);
-      index.refreshLists();
       set({ deletedTrackIds: trackIds, replacedTracks: tracks });
       runWrite(() => tracks.forEach(deleteLrcFile));
     },

@@ -3,10 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LibraryStore } from './libraryStore';
 import { createPlaylistWriter } from './playlistWriter';
 import type { StoreContext } from './storeContext';
-import { createSearchText } from '../domain/library/search';
-import { compareKeys, createSortKey } from '../domain/library/sort';
-import { createSortedList } from '../domain/library/sortedList';
-import { normalizeText } from '../domain/library/text';
+import { createPlaylistIndex } from '../domain/library/playlistIndex';
 import { type NameError, validateName } from '../domain/name';
 import {
   appendItems,
@@ -38,33 +35,20 @@ interface PlaylistState {
 
 export type PlaylistStore = StoreApi<PlaylistState>;
 
-function comparePlaylists(first: Playlist, second: Playlist): number {
-  const getSortKey = ({ name }: Playlist): string => createSortKey(normalizeText(name));
-  return (
-    compareKeys(getSortKey(first), getSortKey(second)) ||
-    first.createdAt - second.createdAt ||
-    compareKeys(first.id, second.id)
-  );
-}
-
 export function createPlaylistStore(
   context: StoreContext,
   { library }: { library: LibraryStore },
 ): PlaylistStore {
   const { services, repo } = context;
-  const sortedList = createSortedList(repo.playlists.loadPlaylists(), {
-    compare: comparePlaylists,
-    getSearchText: ({ name }) => createSearchText(normalizeText(name)),
-    getResult: (playlist) => playlist,
-  });
-  const { savePlaylists } = createPlaylistWriter(context, sortedList.getItems());
+  const index = createPlaylistIndex(repo.playlists.loadPlaylists());
+  const { savePlaylists } = createPlaylistWriter(context, index.getItems());
   const { getTrack } = library.getState();
   const isInLibrary = (trackId: TrackId): boolean => getTrack(trackId) !== undefined;
 
   const store: PlaylistStore = createStore(() => ({
-    playlists: sortedList.getItems(),
+    playlists: index.getItems(),
     getPlaylist,
-    searchPlaylists: sortedList.searchItems,
+    searchPlaylists: index.searchItems,
     createPlaylist(name, trackIds = []) {
       const error = validateName(name);
       if (error) return { status: 'invalid', error };
@@ -99,7 +83,7 @@ export function createPlaylistStore(
   }));
 
   function getPlaylist(playlistId: string): Playlist | undefined {
-    return sortedList.getItems().find(({ id }) => id === playlistId);
+    return index.getItems().find(({ id }) => id === playlistId);
   }
 
   function appendTracks(items: Playlist['items'], trackIds: readonly TrackId[]): PlaylistItem[] {
@@ -107,9 +91,9 @@ export function createPlaylistStore(
   }
 
   function replacePlaylists(removedPlaylists: Playlist[], addedPlaylists: Playlist[]): void {
-    sortedList.replaceItems(removedPlaylists, addedPlaylists);
-    store.setState({ playlists: sortedList.getItems() });
-    savePlaylists(sortedList.getItems());
+    index.replaceItems(removedPlaylists, addedPlaylists);
+    store.setState({ playlists: index.getItems() });
+    savePlaylists(index.getItems());
   }
 
   function updatePlaylist(playlist: Playlist, changes: Partial<Playlist>): void {
@@ -129,7 +113,7 @@ export function createPlaylistStore(
   library.subscribe((state, previous) => {
     if (state.deletedTrackIds === previous.deletedTrackIds) return;
     const hasTrack = (item: PlaylistItem): boolean => isInLibrary(item.trackId);
-    const affectedPlaylists = sortedList.getItems().filter(({ items }) => !items.every(hasTrack));
+    const affectedPlaylists = index.getItems().filter(({ items }) => !items.every(hasTrack));
     replacePlaylists(
       affectedPlaylists,
       affectedPlaylists.map((playlist) => ({

@@ -1,12 +1,9 @@
 import type { LibraryStore } from './libraryStore';
-import { splitIntoBatches } from '../domain/library/collections';
+import type { TimeSlicer } from './timeSlicer';
 import { isOnVolume } from '../domain/library/path';
 import { createScanDiff } from '../domain/library/scanDiff';
 import type { Track, TrackId } from '../domain/track';
 import type { MediaLibrary } from '../services/mediaLibrary';
-
-/** The number of rows that are compared and written without yielding to the event loop. */
-const BATCH_SIZE = 250;
 
 export interface ScanProgress {
   scannedCount: number;
@@ -16,14 +13,14 @@ export interface ScanProgress {
 interface ScanOptions {
   mediaLibrary: MediaLibrary;
   library: LibraryStore;
-  /** Once it is aborted, the scan writes nothing more and rejects. */
-  signal: AbortSignal;
+  /** Runs every write, so an aborted scan writes nothing more and rejects. */
+  timeSlicer: TimeSlicer;
   onProgress(progress: ScanProgress): void;
 }
 
 /** Brings the library up to date with the media store. Deletion is last, after a full listing. */
 export async function scanLibrary(options: ScanOptions): Promise<void> {
-  const { mediaLibrary, library, signal } = options;
+  const { mediaLibrary, library, timeSlicer } = options;
   const { markUnavailable, deleteTracks, refreshLists } = library.getState();
   try {
     const unlistedTracks = await importAssets(options);
@@ -31,10 +28,9 @@ export async function scanLibrary(options: ScanOptions): Promise<void> {
     const unavailableIds = unlistedTracks
       .filter((track) => track.isAvailable && !deletedIds.has(track.id))
       .map((track) => track.id);
-    await processInBatches(unavailableIds, signal, markUnavailable);
-    throwIfAborted(signal);
-    // One call, because the queue and each playlist are filtered and saved after a deletion.
-    if (deletedIds.size > 0) deleteTracks([...deletedIds]);
+    await timeSlicer.processInBatches(unavailableIds, markUnavailable);
+    // One step, because the queue and each playlist are filtered and saved after a deletion.
+    if (deletedIds.size > 0) await timeSlicer.runStep(() => deleteTracks([...deletedIds]));
   } finally {
     refreshLists();
   }
@@ -42,25 +38,27 @@ export async function scanLibrary(options: ScanOptions): Promise<void> {
 
 /** Stores new, changed and moved files. Returns the tracks that the media store does not list. */
 async function importAssets(options: ScanOptions): Promise<Track[]> {
-  const { mediaLibrary, library, signal, onProgress } = options;
+  const { mediaLibrary, library, timeSlicer, onProgress } = options;
   const { getAllTracks, saveFiles, refreshLists } = library.getState();
+  const diff = createScanDiff();
+  await timeSlicer.processInBatches(getAllTracks(), diff.addStoredTracks);
+
   const reader = mediaLibrary.createAssetReader();
-  const diff = createScanDiff(getAllTracks());
   let scannedCount = 0;
   let hasNextPage = true;
   while (hasNextPage) {
     const page = await reader.readNextPage();
-    await processInBatches(page.assets, signal, (assets) => {
+    await timeSlicer.processInBatches(page.assets, (assets) => {
       saveFiles(diff.compareAssets(assets));
       scannedCount += assets.length;
       onProgress({ scannedCount, totalCount: Math.max(page.totalCount, scannedCount) });
     });
-    refreshLists();
-    await yieldAfterRows(page.assets.length);
+    await timeSlicer.runStep(refreshLists);
     hasNextPage = page.hasNextPage;
   }
-  const { changes, unlistedTracks } = diff.completeListing();
-  await processInBatches(changes, signal, saveFiles);
+
+  const { changes, unlistedTracks } = await timeSlicer.runStep(diff.completeListing);
+  await timeSlicer.processInBatches(changes, saveFiles);
   return unlistedTracks;
 }
 
@@ -81,26 +79,4 @@ async function findDeletedTrackIds(
   const permission = await mediaLibrary.getPermission();
   if (permission !== 'granted') throw new Error(`Permission became ${permission} during the scan.`);
   return new Set(unlistedTracks.filter(({ path }) => deletedPaths.has(path)).map(({ id }) => id));
-}
-
-async function processInBatches<Row>(
-  rows: readonly Row[],
-  signal: AbortSignal,
-  processBatch: (batch: Row[]) => void,
-): Promise<void> {
-  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
-    throwIfAborted(signal);
-    processBatch(batch);
-    await yieldAfterRows(batch.length);
-  }
-}
-
-/** Lets input and rendering run. Less than a batch of work does not justify a frame's delay. */
-async function yieldAfterRows(rowCount: number): Promise<void> {
-  if (rowCount >= BATCH_SIZE) await new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-/** React Native's AbortSignal has no throwIfAborted method. */
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('The scan was aborted.');
 }

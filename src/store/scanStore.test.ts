@@ -64,7 +64,9 @@ describe('progress', () => {
   });
 
   test('a library of several batches and pages is imported completely', async () => {
-    const app = await createTestApp({ assets: Array.from({ length: 2500 }, () => createAsset()) });
+    const app = await createTestApp({ assets: [] });
+    app.services.mediaLibrary.assets = Array.from({ length: 2500 }, () => createAsset());
+    await getScanState(app).rescan();
     expect(countListedTracks(app)).toBe(2500);
   });
 

@@ -4,6 +4,7 @@ import type { LibraryStore } from './libraryStore';
 import { type LifecycleStore, subscribeToResume } from './lifecycleStore';
 import { scanLibrary, type ScanProgress } from './scanLibrary';
 import type { StoreContext } from './storeContext';
+import { createTimeSlicer } from './timeSlicer';
 import type { MediaPermission } from '../services/mediaLibrary';
 
 const SLOW_SCAN_TIMEOUT_MS = 10_000;
@@ -68,8 +69,8 @@ export function createScanStore(
     if ((await refreshPermission()) !== 'granted') return;
     const changeToken = await mediaLibrary.getChangeToken();
     const onProgress = (progress: ScanProgress): void => setStatus('scanning', progress);
-    await scanLibrary({ mediaLibrary, library, signal, onProgress });
-    scannedToken = changeToken;
+    await scanLibrary({ mediaLibrary, library, timeSlicer: createTimeSlicer(signal), onProgress });
+    if (!signal.aborted) scannedToken = changeToken;
   }
 
   async function rescan(): Promise<void> {

@@ -1,5 +1,6 @@
 import { type Album, groupIntoAlbums } from './album';
 import { groupItems } from './collections';
+import { containsAllWords } from './search';
 import { compareKeys } from './sort';
 import { createSortedList } from './sortedList';
 import type { Track } from '../track';
@@ -34,8 +35,8 @@ export function createAlbumIndex(initialTracks: readonly Track[]): AlbumIndex {
   const groupsByTitle = new Map<string | null, TitleGroup>();
   const albumList = createSortedList<Album, Album>([], {
     compare: compareAlbums,
-    getSearchText: (album) => album.searchText,
     getResult: (album) => album,
+    createFilter: (words) => (album) => containsAllWords(album.searchText, words),
   });
 
   function getGroup(titleKey: string | null): TitleGroup {

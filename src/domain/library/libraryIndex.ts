@@ -2,6 +2,7 @@ import type { Album } from './album';
 import { type AlbumIndex, createAlbumIndex } from './albumIndex';
 import { TRACK_COMPARATORS } from './sort';
 import { createSortedList, type SortedList } from './sortedList';
+import { createTrackSearchIndex } from './trackSearchIndex';
 import type { Track, TrackId, TrackSort } from '../track';
 
 /**
@@ -26,7 +27,7 @@ interface LibraryIndex {
   setSort(sort: TrackSort): void;
   /** Replaces a track whose tags and availability are unchanged. */
   setUserFields(track: Track): void;
-  /** Adds or replaces tracks. The track list and the albums follow at `refreshLists`. */
+  /** Adds or replaces tracks. The lists and the albums follow at `refreshLists`. */
   setTracks(tracks: readonly Track[]): void;
   deleteTracks(trackIds: readonly TrackId[]): void;
   refreshLists(): void;
@@ -35,39 +36,54 @@ interface LibraryIndex {
 const isListed = (track: Track | undefined): track is Track => track?.isAvailable === true;
 const isListedFavorite = (track?: Track): track is Track => isListed(track) && track.isFavorite;
 
-function createTrackList(tracks: Track[], sort: TrackSort): SortedList<Track, TrackId> {
-  return createSortedList(tracks, {
-    compare: TRACK_COMPARATORS[sort],
-    getSearchText: (track) => track.searchText,
-    getResult: (track) => track.id,
-  });
-}
-
 export function createLibraryIndex(
   storedTracks: readonly Track[],
   initialSort: TrackSort,
 ): LibraryIndex {
   const tracksById = new Map<TrackId, Track>();
   for (const track of storedTracks) tracksById.set(track.id, track);
-  const trackList = createTrackList(storedTracks.filter(isListed), initialSort);
-  const favoriteList = createTrackList(storedTracks.filter(isListedFavorite), initialSort);
+  const getTrack = (trackId: TrackId): Track | undefined => tracksById.get(trackId);
+
+  const searchIndex = createTrackSearchIndex(getTrack);
+  searchIndex.updateTracks([...tracksById.keys()]);
+  const trackList = createTrackList(storedTracks.filter(isListed));
+  const favoriteList = createTrackList(storedTracks.filter(isListedFavorite));
   /** For each track changed since `refreshLists`, the version that it had then. */
   const outdatedTracks = new Map<TrackId, Track | undefined>();
   /** Created on first use, because the first screen needs no albums. */
   let albumIndex: AlbumIndex | undefined;
 
-  const getTrack = (trackId: TrackId): Track | undefined => tracksById.get(trackId);
   const getAlbumIndex = (): AlbumIndex => (albumIndex ??= createAlbumIndex(trackList.getItems()));
+
+  function createTrackList(tracks: Track[]): SortedList<Track, TrackId> {
+    return createSortedList(tracks, {
+      compare: TRACK_COMPARATORS[initialSort],
+      getResult: (track) => track.id,
+      createFilter: searchIndex.createFilter,
+    });
+  }
 
   function getTrackAlbum(trackId: TrackId): Album | undefined {
     const track = outdatedTracks.get(trackId) ?? getTrack(trackId);
     return track && getAlbumIndex().findAlbum(track);
   }
 
-  function replaceTracks(trackIds: readonly TrackId[], tracks: readonly Track[]): void {
-    const previousFavorites = trackIds.map(getTrack).filter(isListedFavorite);
-    favoriteList.replaceItems(previousFavorites, tracks.filter(isListedFavorite));
-    for (const track of tracks) tracksById.set(track.id, track);
+  function refreshLists(): void {
+    const trackIds = [...outdatedTracks.keys()];
+    const removedTracks = [...outdatedTracks.values()].filter(isListed);
+    const addedTracks = trackIds.map(getTrack).filter(isListed);
+    outdatedTracks.clear();
+    searchIndex.updateTracks(trackIds);
+    trackList.replaceItems(removedTracks, addedTracks);
+    replaceFavorites(removedTracks, addedTracks);
+    albumIndex?.replaceTracks(removedTracks, addedTracks);
+  }
+
+  function replaceFavorites(removedTracks: (Track | undefined)[], addedTracks: Track[]): void {
+    favoriteList.replaceItems(
+      removedTracks.filter(isListedFavorite),
+      addedTracks.filter(isListedFavorite),
+    );
   }
 
   function markOutdated(trackId: TrackId): void {
@@ -88,23 +104,23 @@ export function createLibraryIndex(
       trackList.setComparator(TRACK_COMPARATORS[sort]);
       favoriteList.setComparator(TRACK_COMPARATORS[sort]);
     },
-    setUserFields: (track) => replaceTracks([track.id], [track]),
+    setUserFields(track) {
+      if (!outdatedTracks.has(track.id)) replaceFavorites([getTrack(track.id)], [track]);
+      tracksById.set(track.id, track);
+    },
     setTracks(tracks) {
-      const trackIds = tracks.map((track) => track.id);
-      trackIds.forEach(markOutdated);
-      replaceTracks(trackIds, tracks);
+      for (const track of tracks) {
+        markOutdated(track.id);
+        tracksById.set(track.id, track);
+      }
     },
     deleteTracks(trackIds) {
-      trackIds.forEach(markOutdated);
-      replaceTracks(trackIds, []);
-      for (const trackId of trackIds) tracksById.delete(trackId);
+      for (const trackId of trackIds) {
+        markOutdated(trackId);
+        tracksById.delete(trackId);
+      }
+      refreshLists();
     },
-    refreshLists() {
-      const removedTracks = [...outdatedTracks.values()].filter(isListed);
-      const addedTracks = [...outdatedTracks.keys()].map(getTrack).filter(isListed);
-      outdatedTracks.clear();
-      trackList.replaceItems(removedTracks, addedTracks);
-      albumIndex?.replaceTracks(removedTracks, addedTracks);
-    },
+    refreshLists,
   };
 }

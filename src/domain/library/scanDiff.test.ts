@@ -6,7 +6,8 @@ import { createTracks } from '../../../test/createTracks';
 
 /** Stores `storedAssets` with ids from 1, and returns each change as [trackId, path]. */
 function diffAssets(storedAssets, listedAssets) {
-  const diff = createScanDiff(createTracks(storedAssets));
+  const diff = createScanDiff();
+  diff.addStoredTracks(createTracks(storedAssets));
   const immediateChanges = diff.compareAssets(listedAssets);
   const { changes, unlistedTracks } = diff.completeListing();
   return {
@@ -19,7 +20,8 @@ const createAssetAt = (path, fields) => createAsset({ path, ...fields });
 const ASSET = createAssetAt('/A/1.mp3');
 
 test('a new file is reported before the listing is complete', () => {
-  const diff = createScanDiff(createTracks([ASSET]));
+  const diff = createScanDiff();
+  diff.addStoredTracks(createTracks([ASSET]));
   expect(diff.compareAssets([createAsset({ durationMs: 1 })])).toMatchObject([{ trackId: null }]);
 });
 

@@ -22,7 +22,9 @@ export interface FileChange {
 }
 
 /** Compares one listing of the media store with the stored tracks. */
-export interface ScanDiff {
+interface ScanDiff {
+  /** Must have received every stored track before the first asset is compared. */
+  addStoredTracks(tracks: readonly Track[]): void;
   /** Returns the changes that do not depend on the rest of the listing. */
   compareAssets(assets: readonly MediaAsset[]): FileChange[];
   /** After the last asset, returns the remaining changes and the tracks that no asset matched. */
@@ -33,13 +35,9 @@ function isUpToDate(track: Track, file: AudioFile): boolean {
   return track.isAvailable && COMPARED_FIELDS.every((field) => track[field] === file[field]);
 }
 
-export function createScanDiff(storedTracks: readonly Track[]): ScanDiff {
+export function createScanDiff(): ScanDiff {
   const unmatchedTracksByPath = new Map<string, Track>();
   const storedDurationsMs = new Set<number>();
-  for (const track of storedTracks) {
-    unmatchedTracksByPath.set(track.path, track);
-    storedDurationsMs.add(track.durationMs);
-  }
   const listedPaths = new Set<string>();
   const deferredFiles: AudioFile[] = [];
 
@@ -62,6 +60,12 @@ export function createScanDiff(storedTracks: readonly Track[]): ScanDiff {
   }
 
   return {
+    addStoredTracks(tracks) {
+      for (const track of tracks) {
+        unmatchedTracksByPath.set(track.path, track);
+        storedDurationsMs.add(track.durationMs);
+      }
+    },
     compareAssets: (assets) => assets.map(compareAsset).filter((change) => change !== null),
     completeListing() {
       const unmatchedTracks = [...unmatchedTracksByPath.values()];

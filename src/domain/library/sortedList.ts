@@ -1,4 +1,4 @@
-import { containsAllWords, parseQuery } from './search';
+import { parseQuery } from './search';
 import type { Comparator } from './sort';
 
 const MAX_CACHED_QUERIES = 16;
@@ -6,8 +6,9 @@ const MAX_CACHED_QUERIES = 16;
 interface SortedListOptions<Item, Result> {
   /** Must be a total order, because items are located by binary search. */
   compare: Comparator<Item>;
-  getSearchText(item: Item): string;
   getResult(item: Item): Result;
+  /** Returns a predicate for the results that match all `words`. */
+  createFilter(words: readonly string[]): (result: Result) => boolean;
 }
 
 /** A searchable list that stays sorted without sorting all items again after a change. */
@@ -21,16 +22,22 @@ export interface SortedList<Item, Result> {
 
 export function createSortedList<Item, Result>(
   initialItems: readonly Item[],
-  { compare: initialCompare, getSearchText, getResult }: SortedListOptions<Item, Result>,
+  { compare: initialCompare, getResult, createFilter }: SortedListOptions<Item, Result>,
 ): SortedList<Item, Result> {
   let compare = initialCompare;
   let items = [...initialItems].sort(compare);
+  let allResults = items.map(getResult);
   const resultsByQuery = new Map<string, readonly Result[]>();
 
   function findResults(query: string): Result[] {
     const words = parseQuery(query);
-    if (words.length === 0) return items.map(getResult);
-    return items.filter((item) => containsAllWords(getSearchText(item), words)).map(getResult);
+    return words.length === 0 ? allResults : allResults.filter(createFilter(words));
+  }
+
+  function setItems(sortedItems: Item[]): void {
+    items = sortedItems;
+    allResults = items.map(getResult);
+    resultsByQuery.clear();
   }
 
   return {
@@ -45,14 +52,12 @@ export function createSortedList<Item, Result>(
       return results;
     },
     replaceItems(removedItems, addedItems) {
-      if (removedItems.length > 0) items = removeSorted(items, removedItems, compare);
-      if (addedItems.length > 0) items = insertSorted(items, addedItems, compare);
-      if (removedItems.length + addedItems.length > 0) resultsByQuery.clear();
+      if (removedItems.length === 0 && addedItems.length === 0) return;
+      setItems(insertSorted(removeSorted(items, removedItems, compare), addedItems, compare));
     },
     setComparator(nextCompare) {
       compare = nextCompare;
-      items = [...items].sort(compare);
-      resultsByQuery.clear();
+      setItems([...items].sort(compare));
     },
   };
 }
@@ -75,6 +80,7 @@ function removeSorted<Item>(
   removedItems: readonly Item[],
   compare: Comparator<Item>,
 ): Item[] {
+  if (removedItems.length === 0) return items;
   const removedIndexes = new Set(removedItems.map((item) => findLowerBound(items, item, compare)));
   return items.filter((_item, index) => !removedIndexes.has(index));
 }

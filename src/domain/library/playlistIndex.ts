@@ -1,0 +1,22 @@
+import { containsAllWords, createSearchText } from './search';
+import { compareKeys, createSortKey } from './sort';
+import { createSortedList, type SortedList } from './sortedList';
+import { normalizeText } from './text';
+import type { Playlist } from '../playlist';
+
+const getSortKey = ({ name }: Playlist): string => createSortKey(normalizeText(name));
+const getSearchText = ({ name }: Playlist): string => createSearchText(normalizeText(name));
+
+/** Sorts and searches `playlists` by name. */
+export function createPlaylistIndex(
+  playlists: readonly Playlist[],
+): SortedList<Playlist, Playlist> {
+  return createSortedList(playlists, {
+    compare: (first, second) =>
+      compareKeys(getSortKey(first), getSortKey(second)) ||
+      first.createdAt - second.createdAt ||
+      compareKeys(first.id, second.id),
+    getResult: (playlist) => playlist,
+    createFilter: (words) => (playlist) => containsAllWords(getSearchText(playlist), words),
+  });
+}
