@@ -2,7 +2,7 @@ import { type Album, groupIntoAlbums } from './album';
 import { groupItems } from './collections';
 import { containsAllWords } from './search';
 import { compareKeys } from './sort';
-import { createSortedList } from './sortedList';
+import { createSortedList, type SortedList } from './sortedList';
 import type { Track } from '../track';
 
 /** The albums of a set of tracks. A change regroups only the album titles that it affects. */
@@ -12,58 +12,53 @@ export interface AlbumIndex {
   replaceTracks(removedTracks: readonly Track[], addedTracks: readonly Track[]): void;
 }
 
-interface TitleGroup {
-  tracks: readonly Track[];
-  albums: readonly Album[];
-}
+type TitleKey = Track['albumSortKey'];
 
-const EMPTY_GROUP: TitleGroup = { tracks: [], albums: [] };
+const getTitleKey = (track: Track): TitleKey => track.albumSortKey;
 
-function compareAlbums(first: Album, second: Album): number {
-  return (
-    compareKeys(first.sortKey, second.sortKey) ||
-    compareKeys(first.searchText, second.searchText) ||
-    compareKeys(first.id, second.id)
-  );
-}
-
-function getTitleKey(track: Track): string | null {
-  return track.albumSortKey;
-}
-
-export function createAlbumIndex(initialTracks: readonly Track[]): AlbumIndex {
-  const groupsByTitle = new Map<string | null, TitleGroup>();
-  const albumList = createSortedList<Album, Album>([], {
-    compare: compareAlbums,
+function createAlbumList(albums: readonly Album[]): SortedList<Album, Album> {
+  return createSortedList(albums, {
+    compare: (first, second) =>
+      compareKeys(first.sortKey, second.sortKey) ||
+      compareKeys(first.searchText, second.searchText) ||
+      compareKeys(first.id, second.id),
     getResult: (album) => album,
     createFilter: (words) => (album) => containsAllWords(album.searchText, words),
   });
+}
 
-  function getGroup(titleKey: string | null): TitleGroup {
-    return groupsByTitle.get(titleKey) ?? EMPTY_GROUP;
+export function createAlbumIndex(initialTracks: readonly Track[]): AlbumIndex {
+  const tracksByTitle = groupItems(initialTracks, getTitleKey);
+  // Both are filled on demand, so finding one track's album does not group the whole library.
+  const albumsByTitle = new Map<TitleKey, Album[]>();
+  let albumList: SortedList<Album, Album> | undefined;
+
+  function getAlbums(titleKey: TitleKey): Album[] {
+    if (titleKey === null) return [];
+    const albums =
+      albumsByTitle.get(titleKey) ?? groupIntoAlbums(tracksByTitle.get(titleKey) ?? []);
+    albumsByTitle.set(titleKey, albums);
+    return albums;
   }
 
-  function replaceTracks(removedTracks: readonly Track[], addedTracks: readonly Track[]): void {
-    const removedIds = new Set(removedTracks.map((track) => track.id));
-    const addedByTitle = groupItems(addedTracks, getTitleKey);
-    const affectedKeys = new Set([...removedTracks.map(getTitleKey), ...addedByTitle.keys()]);
-    const titleKeys = [...affectedKeys].filter((titleKey) => titleKey !== null);
-    const getAffectedAlbums = (): Album[] => titleKeys.flatMap((key) => getGroup(key).albums);
-
-    const previousAlbums = getAffectedAlbums();
-    for (const titleKey of titleKeys) {
-      const retainedTracks = getGroup(titleKey).tracks.filter(({ id }) => !removedIds.has(id));
-      const tracks = retainedTracks.concat(addedByTitle.get(titleKey) ?? []);
-      groupsByTitle.set(titleKey, { tracks, albums: groupIntoAlbums(tracks) });
-    }
-    albumList.replaceItems(previousAlbums, getAffectedAlbums());
-  }
-
-  replaceTracks([], initialTracks);
   return {
-    searchAlbums: albumList.searchItems,
+    searchAlbums(query) {
+      albumList ??= createAlbumList([...tracksByTitle.keys()].flatMap(getAlbums));
+      return albumList.searchItems(query);
+    },
     findAlbum: (track) =>
-      getGroup(getTitleKey(track)).albums.find((album) => album.trackIds.includes(track.id)),
-    replaceTracks,
+      getAlbums(getTitleKey(track)).find((album) => album.trackIds.includes(track.id)),
+    replaceTracks(removedTracks, addedTracks) {
+      const removedIds = new Set(removedTracks.map((track) => track.id));
+      const addedByTitle = groupItems(addedTracks, getTitleKey);
+      const titleKeys = [...new Set([...removedTracks.map(getTitleKey), ...addedByTitle.keys()])];
+      const previousAlbums = titleKeys.flatMap((titleKey) => albumsByTitle.get(titleKey) ?? []);
+      for (const titleKey of titleKeys) {
+        const tracks = tracksByTitle.get(titleKey)?.filter(({ id }) => !removedIds.has(id)) ?? [];
+        tracksByTitle.set(titleKey, tracks.concat(addedByTitle.get(titleKey) ?? []));
+        albumsByTitle.delete(titleKey);
+      }
+      albumList?.replaceItems(previousAlbums, titleKeys.flatMap(getAlbums));
+    },
   };
 }
