@@ -18,7 +18,7 @@ export class FakeAudibleEngine extends FakeAudioEngine {
   );
   private readonly analyser = new AnalyserNode(this.context, {
     smoothingTimeConstant: 0.5,
-    maxDecibels: -20,
+    maxDecibels: -5,
   });
   private player: AudioBufferSourceNode | undefined;
 
@@ -67,7 +67,9 @@ export class FakeAudibleEngine extends FakeAudioEngine {
     const bands = Array.from({ length: SPECTRUM_BAND_COUNT }, (_, index) => {
       const frequencyHz = 40 * 400 ** (index / (SPECTRUM_BAND_COUNT - 1));
       const binIndex = Math.round((frequencyHz * this.analyser.fftSize) / this.context.sampleRate);
-      return (bins[binIndex] ?? 0) / 255;
+      // Like the phone's analyzer, this raises the upper bands.
+      const tilt = 1 + index / SPECTRUM_BAND_COUNT;
+      return Math.min((tilt * (bins[binIndex] ?? 0)) / 255, 1);
     });
     const level = clamp(1 + convertGainToDb(Math.max(...samples, 0)) / 60, 0, 1);
     this.events.spectrum.emit({ bands, level });
