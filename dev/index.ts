@@ -7,10 +7,12 @@ import { FakeAudibleEngine } from './fakes/FakeAudibleEngine';
 import { FakeBrowserFileStore } from './fakes/FakeBrowserFileStore';
 import { FakeDatabaseFile } from './fakes/FakeDatabaseFile';
 import { loadDatabaseBytes, loadFiles, savePreviewData } from './previewStorage';
+import { addSampleLyrics } from './samples/addSampleLyrics';
 import { addSampleTracks } from './samples/addSampleTracks';
 import { App } from '../src/App';
 import type { Stores } from '../src/store/createStores';
 import { createStartupStore } from '../src/store/startupStore';
+import './preview.css';
 
 declare global {
   interface Window {
@@ -31,6 +33,7 @@ const services = createFakeServices({
 });
 services.appHost.languageTags = [...navigator.languages];
 addSampleTracks(services.mediaLibrary);
+addSampleLyrics(services);
 loadFiles(services);
 window.configureServices?.(services);
 

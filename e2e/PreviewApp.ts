@@ -76,6 +76,13 @@ export class PreviewApp {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** Presses the button that opens the file picker, and picks the file at `path`. */
+  async pickFile(buttonName: string, path: string) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.getButton(buttonName).click();
+    await (await fileChooser).setFiles(path);
+  }
+
   /** Drags with the mouse from the center of `target` by `deltaX` and `deltaY` pixels. */
   async dragBy(target: Locator, deltaX: number, deltaY: number) {
     await target.hover();

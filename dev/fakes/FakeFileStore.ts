@@ -33,4 +33,10 @@ export class FakeFileStore implements FileStore {
   async pickFile(): Promise<string | null> {
     return this.pickedUri;
   }
+
+  /** Scripts the user picking a UTF-8 file that contains `text`. */
+  setPickedText(text: string): void {
+    this.pickedUri = 'content://downloads/picked';
+    this.files.set(this.pickedUri, Uint8Array.from(new TextEncoder().encode(text)));
+  }
 }

@@ -8,18 +8,26 @@ import { useTheme } from '../hooks/useTheme';
 import { colors, spacing } from '../theme/tokens';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
+  /** Shown in the position of the icon. */
+  illustration?: ReactNode;
   title: string;
   message: string;
   action: ButtonProps;
 }
 
 /** An empty or error state: what happened, and one action that resolves it. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
   const { accent } = useTheme();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Icon name={icon} size={72} color={accent} />
+      {icon ? <Icon name={icon} size={72} color={accent} /> : illustration}
       <Text variant="title" role="heading" isCentered>
         {title}
       </Text>

@@ -5,10 +5,17 @@ export const SLEEP_MINUTE_CHOICES = [15, 30, 45, 60] as const;
 export const SLEEP_MINUTES_RANGE: NumberRange = { min: 1, max: 180, step: 1 };
 const FADE_DURATION_MS = 10_000;
 
-export type SleepTimer =
-  | { state: 'idle' | 'fired' }
-  | { state: 'running'; mode: 'minutes'; endsAt: number }
-  | { state: 'running'; mode: 'endOfTrack' };
+export type RunningSleepTimer =
+  { state: 'running'; mode: 'minutes'; endsAt: number } | { state: 'running'; mode: 'endOfTrack' };
+
+export type SleepTimer = { state: 'idle' | 'fired' } | RunningSleepTimer;
+
+/** Returns null unless `text` is a whole number within `SLEEP_MINUTES_RANGE`. */
+export function parseSleepMinutes(text: string): number | null {
+  const minutes = Number(text);
+  const isInRange = minutes >= SLEEP_MINUTES_RANGE.min && minutes <= SLEEP_MINUTES_RANGE.max;
+  return isInRange && /^\d+$/.test(text.trim()) ? minutes : null;
+}
 
 /** Returns Infinity unless `timer` is running. */
 export function getRemainingMs(

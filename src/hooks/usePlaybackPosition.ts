@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
 import { useIsVisible } from './useIsVisible';
@@ -16,10 +16,13 @@ export function usePlaybackPosition(): SharedValue<number> {
   const snapshot = useSharedValue(playback.getState().position);
   const positionMs = useSharedValue(playback.getState().position.positionMs);
 
-  const { setActive } = useFrameCallback(() => {
+  // A new callback would be registered with the UI thread again on every render.
+  const advancePosition = useCallback(() => {
+    'worklet';
     const currentMs = getPositionMs(snapshot.get(), Date.now());
     if (Math.abs(currentMs - positionMs.get()) >= MIN_STEP_MS) positionMs.set(currentMs);
-  }, false);
+  }, [positionMs, snapshot]);
+  const { setActive } = useFrameCallback(advancePosition, false);
 
   useEffect(() => setActive(isVisible && isAdvancing), [isAdvancing, isVisible, setActive]);
 

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { NothingPlaying } from './NothingPlaying';
+import { NowPlaying } from './NowPlaying';
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { useCurrentTrack } from '../../hooks/useCurrentTrack';
 
 export function PlayerScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={t('common.tabs.player')} />
-    </Screen>
-  );
+  const track = useCurrentTrack();
+  return <Screen>{track ? <NowPlaying track={track} /> : <NothingPlaying />}</Screen>;
 }
