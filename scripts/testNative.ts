@@ -1,5 +1,7 @@
-// Usage: npm run test:native [-- TEST_NAME...]
-import { existsSync } from 'node:fs';
+// Runs every test that needs a JVM, or only the named JUnit classes:
+// npm run test:native [-- TEST_NAME...]
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync } from 'node:fs';
 import { basename, delimiter, relative, resolve, sep } from 'node:path';
 
 import { CommandError, runCommand } from './commandError';
@@ -8,6 +10,7 @@ import { runJava } from './jvm/java';
 
 const TEST_ROOT = resolve(__dirname, '../modules/ampdeck-audio/android/src/test/java');
 const TEST_DIRECTORY = resolve(TEST_ROOT, 'app/ampdeck/audio/dsp');
+const RENDER_TEST_DIRECTORY = resolve(__dirname, '../modules/ampdeck-audio/jvm');
 const DEBIAN_JUNIT_PATHS = ['/usr/share/java/junit4.jar', '/usr/share/java/hamcrest.jar'];
 
 function findJunitClassPath(): string[] {
@@ -43,7 +46,18 @@ function runJunitTests(paths: string[]): void {
   });
 }
 
+function runRenderTests(): void {
+  const paths = readdirSync(RENDER_TEST_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.test.ts'))
+    .map((fileName) => resolve(RENDER_TEST_DIRECTORY, fileName));
+  const args = ['--import=tsx', '--test', '--test-reporter=spec', '--test-concurrency=1', ...paths];
+  const { status } = spawnSync(process.execPath, args, { stdio: 'inherit' });
+  if (status !== 0) throw new CommandError('The render tests failed.');
+}
+
 runCommand(() => {
+  const requestedNames = process.argv.slice(2);
   const paths = listKotlinFiles(TEST_DIRECTORY).filter((path) => path.endsWith('Test.kt'));
-  runJunitTests(selectTestPaths(paths, process.argv.slice(2)));
+  runJunitTests(selectTestPaths(paths, requestedNames));
+  if (requestedNames.length === 0) runRenderTests();
 });
