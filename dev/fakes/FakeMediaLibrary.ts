@@ -117,6 +117,7 @@ export class FakeMediaLibrary implements MediaLibrary {
   }
 
   private getListedAssets(): MediaAsset[] {
+    if (this.unindexedPaths.size === 0) return [...this.getReadableAssets()];
     return this.getReadableAssets().filter(({ path }) => !this.unindexedPaths.has(path));
   }
 }

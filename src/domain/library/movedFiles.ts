@@ -12,6 +12,11 @@ const MATCH_KEYS: ((file: AudioFile) => string)[] = [
   ({ mediaStoreId, modifiedAt }) => `${mediaStoreId}/${modifiedAt}`,
 ];
 
+/** The media store can list a copied file before it has read the file's contents. */
+export function isDurationUnknown(file: AudioFile): boolean {
+  return file.durationMs === 0;
+}
+
 interface MoveMatches {
   trackIdsByFile: Map<AudioFile, TrackId>;
   remainingTracks: Track[];
@@ -25,10 +30,9 @@ export function matchMovedFiles(
   const trackIdsByFile = new Map<AudioFile, TrackId>();
   const remainingTracks = new Set(tracks);
 
-  for (const getMatchKey of MATCH_KEYS) {
-    const remainingFiles = files.filter((file) => !trackIdsByFile.has(file));
-    if (remainingFiles.length === 0 || remainingTracks.size === 0) break;
-    const getKey = (file: AudioFile): string => `${file.durationMs}/${getMatchKey(file)}`;
+  function matchByKey(candidates: readonly AudioFile[], getKey: (file: AudioFile) => string): void {
+    const remainingFiles = candidates.filter((file) => !trackIdsByFile.has(file));
+    if (remainingFiles.length === 0 || remainingTracks.size === 0) return;
     const tracksByKey = groupItems([...remainingTracks], getKey);
     for (const file of remainingFiles) {
       const track = tracksByKey.get(getKey(file))?.shift();
@@ -37,5 +41,9 @@ export function matchMovedFiles(
       remainingTracks.delete(track);
     }
   }
+
+  for (const getKey of MATCH_KEYS)
+    matchByKey(files, (file) => `${file.durationMs}/${getKey(file)}`);
+  matchByKey(files.filter(isDurationUnknown), ({ path }) => getBaseName(path));
   return { trackIdsByFile, remainingTracks: [...remainingTracks] };
 }

@@ -1,5 +1,5 @@
 import { type MediaAsset, parseAsset } from './mediaAsset';
-import { matchMovedFiles } from './movedFiles';
+import { isDurationUnknown, matchMovedFiles } from './movedFiles';
 import type { AudioFile, Track, TrackId } from '../track';
 
 const COMPARED_FIELDS = [
@@ -53,7 +53,8 @@ export function createScanDiff(): ScanDiff {
     }
     // This follows the path match so that a track stays when another app flags it as a ringtone.
     if (asset.isSystemSound) return null;
-    if (!storedDurationsMs.has(file.durationMs)) return { trackId: null, file };
+    const isMovePossible = storedDurationsMs.has(file.durationMs) || isDurationUnknown(file);
+    if (!isMovePossible) return { trackId: null, file };
     // Only the complete listing shows whether this file is a moved track or a new one.
     deferredFiles.push(file);
     return null;
