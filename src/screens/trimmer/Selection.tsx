@@ -9,9 +9,10 @@ import type { Trim } from './useTrim';
 import { usePreviewPosition } from '../../components/ringtone/usePreviewPosition';
 import { getLengthMs } from '../../domain/clip';
 import { useClipPreviewStore } from '../../hooks/useStores';
-import { applyAlpha, colors } from '../../theme/tokens';
+import { applyAlpha, colors, radii } from '../../theme/tokens';
 
 const LINE_WIDTH = 2;
+const KNOB_SIZE = 10;
 
 interface SelectionProps {
   trim: Trim;
@@ -25,7 +26,11 @@ function Playhead({ startMs, dpPerMs }: { startMs: number; dpPerMs: number }): R
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (positionMs.get() - startMs) * dpPerMs }],
   }));
-  return <Animated.View testID="playhead" style={[styles.playhead, positionStyle]} />;
+  return (
+    <Animated.View testID="playhead" style={[styles.playhead, positionStyle]}>
+      <View style={styles.playheadKnob} />
+    </Animated.View>
+  );
 }
 
 /** The tinted range between the handles. Dragging it moves both edges. */
@@ -55,9 +60,23 @@ export function Selection({ trim, x, dpPerMs }: SelectionProps): ReactNode {
 const styles = StyleSheet.create({
   selection: {
     position: 'absolute',
-    height: '100%',
+    top: 0,
+    bottom: 0,
     borderLeftWidth: LINE_WIDTH,
     borderRightWidth: LINE_WIDTH,
   },
-  playhead: { flex: 1, width: LINE_WIDTH, marginLeft: -LINE_WIDTH, backgroundColor: colors.white },
+  playhead: {
+    flex: 1,
+    width: LINE_WIDTH,
+    marginLeft: -LINE_WIDTH,
+    alignItems: 'center',
+    backgroundColor: colors.white,
+  },
+  playheadKnob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    marginTop: -KNOB_SIZE / 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+  },
 });
