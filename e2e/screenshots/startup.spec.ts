@@ -31,3 +31,13 @@ test('failed write', async ({ app }) => {
   await app.playTrack('Last Light', 72_000);
   await app.saveScreenshot('error-write');
 });
+
+test('render error', async ({ app, page }) => {
+  await app.launchApp();
+  await app.playTrack('Last Light');
+  // Expo's development overlay would cover the recovery screen.
+  await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+  await app.runScript(({ stores }) => stores.artwork.setState({ getArtworkUri: undefined }));
+  await app.getButton('Retry').waitFor();
+  await app.saveScreenshot('error-render');
+});
