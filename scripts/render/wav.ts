@@ -10,7 +10,7 @@ const EXTENSIBLE_TAG = 0xfffe;
 const MAX_CHUNK_SIZE = 0xffffffff;
 
 /** Random access to a file. `readBytes` returns fewer bytes at the end of the file. */
-export interface ByteSource {
+interface ByteSource {
   size: number;
   readBytes(offset: number, length: number): Buffer;
 }
