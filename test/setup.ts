@@ -27,3 +27,17 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   Object.assign(globalThis, { Buffer });
   return decoder;
 });
+
+// A device runs UI-thread jobs in order. In Jest each job is a zero timeout, and fake timers add
+// 1 ms to those created while the clock advances, so a later job could run first.
+jest.mock('react-native-worklets', () => {
+  const worklets = jest.requireActual('react-native-worklets');
+  const jobs: (() => void)[] = [];
+  return {
+    ...worklets,
+    scheduleOnUI(worklet, ...args) {
+      jobs.push(() => worklet(...args));
+      worklets.scheduleOnUI(() => jobs.splice(0).forEach((job) => job()));
+    },
+  };
+});
