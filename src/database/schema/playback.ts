@@ -1,13 +1,13 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { REPEAT_MODES } from '../../domain/playback';
-import type { QueueEntry } from '../../domain/queue';
+import { queueEntriesColumn } from '../queueEntriesColumn';
 
 /** Separate from playback_state so that saving the position does not rewrite the queue. */
 export const playbackQueue = sqliteTable('playback_queue', {
   id: integer('id').primaryKey(),
-  entries: text('entries', { mode: 'json' }).$type<readonly QueueEntry[]>().notNull(),
-  shuffledEntries: text('shuffled_entries', { mode: 'json' }).$type<readonly QueueEntry[]>(),
+  entries: queueEntriesColumn('entries').notNull(),
+  shuffledEntries: queueEntriesColumn('shuffled_entries'),
   nextEntryId: integer('next_entry_id').notNull(),
 });
 

@@ -51,8 +51,8 @@ CREATE TABLE `party_config` (
 --> statement-breakpoint
 CREATE TABLE `playback_queue` (
 	`id` integer PRIMARY KEY NOT NULL,
-	`entries` text NOT NULL,
-	`shuffled_entries` text,
+	`entries` blob NOT NULL,
+	`shuffled_entries` blob,
 	`next_entry_id` integer NOT NULL
 );
 --> statement-breakpoint
