@@ -49,3 +49,20 @@ test('equalizer preset sheets', async ({ app, page }) => {
   await app.getButton('Delete Late night drive').click();
   await app.saveScreenshot('equalizer-delete');
 });
+
+test('equalizer with extreme gains and a long preset name', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.launchApp({ settings: { theme: 'sunsetBlaze' } });
+  await app.runScript(({ services, stores }) => {
+    const { setBandGain, savePreset } = stores.equalizer.getState();
+    services.audioEngine.changeRoute({ type: 'wired', name: 'Headphones' });
+    stores.profiles.getState().updateProfile('wired', { enabled: false });
+    [15, 15, -15, 15, -15].forEach((gainDb, bandIndex) => setBandGain(bandIndex, gainDb));
+    savePreset('Late night drive along the coast with the windows down');
+  });
+  await app.saveScreenshot('boost-long-preset-name');
+  await app.openTab('Equalizer');
+  await app.saveScreenshot('equalizer-long-preset-name');
+  await app.getButton('Choose a preset').click();
+  await app.saveScreenshot('equalizer-presets-long-name');
+});

@@ -13,7 +13,7 @@ interface NoteProps {
   isInCard?: boolean;
 }
 
-/** One sentence with an icon, announced by screen readers when it appears. */
+/** One sentence with an icon. */
 export function Note({
   icon,
   message,

@@ -46,7 +46,7 @@ export function PresetList({ profile, onSelect, onRename, onDelete }: PresetList
       <View key={preset.id} style={styles.userPreset}>
         <View style={styles.option}>{renderOption(preset)}</View>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           color={colors.textMuted}
           label={t('equalizer.presets.rename', { name: preset.name })}
           onPress={() => onRename(preset)}

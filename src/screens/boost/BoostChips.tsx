@@ -37,6 +37,6 @@ export function BoostChips(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  chip: { flex: 1, paddingHorizontal: 0 },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  chip: { width: '15%', paddingHorizontal: 0 },
 });

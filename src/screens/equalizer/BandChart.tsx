@@ -14,8 +14,8 @@ import { colors, spacing } from '../../theme/tokens';
 
 const AXIS_LABELS = [`+${BAND_GAIN_RANGE.max}`, '0', `−${BAND_GAIN_RANGE.max}`];
 const AXIS_WIDTH = 38;
-const MIN_PLOT_HEIGHT = 140;
-const PLOT_WINDOW_FRACTION = 0.29;
+const MIN_PLOT_HEIGHT = 132;
+const PLOT_WINDOW_FRACTION = 0.27;
 
 interface ColumnLabelsProps {
   labels: string[];

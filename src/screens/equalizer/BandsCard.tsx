@@ -81,7 +81,7 @@ export function BandsCard({ disabled }: { disabled: boolean }): ReactNode {
     <Card style={styles.card}>
       {!disabled && (
         <LinearGradient
-          colors={[applyAlpha(accent, 0.13), applyAlpha(accent, 0)]}
+          colors={[applyAlpha(accent, 0.09), applyAlpha(accent, 0)]}
           locations={[0, 0.6]}
           style={StyleSheet.absoluteFill}
         />

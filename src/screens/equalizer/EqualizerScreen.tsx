@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BandsCard } from './BandsCard';
-import { PresetBar } from './PresetBar';
+import { PresetChips } from './PresetChips';
 import { SavePresetButton } from './SavePresetButton';
 import { StrengthCard } from './StrengthCard';
 import { ScalingPressable } from '../../components/ScalingPressable';
@@ -42,7 +42,7 @@ export function EqualizerScreen(): ReactNode {
         }
       />
       <SplitLayout isSplit={isSplit} mainContent={<BandsCard disabled={!eqEnabled} />}>
-        <PresetBar disabled={!eqEnabled} />
+        <PresetChips disabled={!eqEnabled} />
         <StrengthCard disabled={!eqEnabled} />
         <SavePresetButton disabled={!eqEnabled} />
       </SplitLayout>

@@ -1,60 +1,62 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { PresetPicker } from '../../components/sound/PresetPicker';
 import { useEqualizerStore, useProfileStore } from '../../hooks/useStores';
 import { formatPresetName } from '../../i18n/format';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
-/** A scrolling row with one chip for each preset, which keeps the selected chip in view. */
+/** The chip that opens the picker, followed by one chip for each preset. */
 export function PresetChips({ disabled }: { disabled: boolean }): ReactNode {
-  const { i18n } = useTranslation();
+  const { t } = useTranslation();
+  const profile = useProfileStore((state) => state.activeProfile);
   const presets = useEqualizerStore((state) => state.presets);
   const selectPreset = useEqualizerStore((state) => state.selectPreset);
-  const selectedId = useProfileStore((state) => state.activeProfile.eqPresetId);
-  const scrollRef = useRef<ScrollView>(null);
-  const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
-
-  const selectedOffset = selectedId === null ? undefined : offsetsById[selectedId];
-  useEffect(() => {
-    if (selectedOffset === undefined) return;
-    // The margin leaves enough of the previous chip in view to press it.
-    scrollRef.current?.scrollTo({
-      x: Math.max(selectedOffset - sizes.touchTarget - spacing.sm, 0),
-    });
-  }, [selectedOffset]);
-
-  function storeOffset(presetId: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setOffsetsById((offsets) => ({ ...offsets, [presetId]: layout.x }));
-  }
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCustom = profile.eqPresetId === null;
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {presets.map((preset) => (
-        <View key={preset.id} onLayout={(event) => storeOffset(preset.id, event)}>
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.content}
+      >
+        <Chip
+          label={t(isCustom ? 'common.presets.custom' : 'equalizer.presets.title')}
+          accessibilityLabel={t('equalizer.presets.open')}
+          trailingIcon="chevron-down"
+          isSelected={isCustom}
+          disabled={disabled}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        {presets.map((preset) => (
           <Chip
-            label={formatPresetName(preset, i18n.language)}
-            isSelected={preset.id === selectedId}
+            key={preset.id}
+            label={formatPresetName(preset)}
+            isSelected={preset.id === profile.eqPresetId}
             disabled={disabled}
             onPress={() => selectPreset(preset.id)}
-            style={styles.chip}
+            style={styles.presetChip}
           />
-        </View>
-      ))}
-    </ScrollView>
+        ))}
+      </ScrollView>
+      <PresetPicker
+        isOpen={isPickerOpen}
+        profile={profile}
+        onSelect={selectPreset}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin extends the row through the column's gutter to the screen's edge.
-  row: { marginRight: -spacing.lg, borderLeftWidth: 1, borderColor: colors.outline },
-  content: { gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: spacing.lg },
-  chip: { minWidth: 64, maxWidth: 160 },
+  // The negative margin lets the chips scroll through the column's gutters.
+  row: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  presetChip: { maxWidth: 200 },
 });

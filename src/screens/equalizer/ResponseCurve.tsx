@@ -39,7 +39,7 @@ export function ResponseCurve({ plotSize, curveDb }: ResponseCurveProps): ReactN
           y2={height}
         >
           <Stop offset={0} stopColor={accent} stopOpacity={0.6} />
-          <Stop offset={0.5} stopColor={accent} stopOpacity={0.08} />
+          <Stop offset={0.5} stopColor={accent} stopOpacity={0.14} />
           <Stop offset={1} stopColor={accent} stopOpacity={0.6} />
         </LinearGradient>
       </Defs>

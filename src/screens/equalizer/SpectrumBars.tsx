@@ -19,11 +19,14 @@ export function SpectrumBars({ plotSize }: { plotSize: Size }): ReactNode {
   const spectrum = useSpectrum(useIsAnimating());
   const height = plotSize.height / 2 - TRACK_INSET;
   const barSpacing = plotSize.width / SPECTRUM_BAND_COUNT;
+  const barWidth = barSpacing * BAR_WIDTH_FRACTION;
+  // The bars start below the view, which hides the round cap of a silent band.
+  const baseY = height + barWidth / 2;
 
   const barProps = useAnimatedProps(() => {
     const bars = spectrum.get().bands.map((magnitude, index) => {
       const x = (index + 0.5) * barSpacing;
-      return `M${x.toFixed(1)} ${height}v${(-magnitude * height).toFixed(1)}`;
+      return `M${x.toFixed(1)} ${baseY}v${(-magnitude * height).toFixed(1)}`;
     });
     return { d: bars.join('') };
   });
@@ -35,7 +38,8 @@ export function SpectrumBars({ plotSize }: { plotSize: Size }): ReactNode {
         fill="none"
         stroke={accentLight}
         strokeOpacity={0.12}
-        strokeWidth={barSpacing * BAR_WIDTH_FRACTION}
+        strokeWidth={barWidth}
+        strokeLinecap="round"
       />
     </Svg>
   );

@@ -24,7 +24,7 @@ export function DefaultBoostSlider({ profile }: { profile: OutputProfile }): Rea
   const { t } = useTranslation();
   const limit = useSettingsStore(useShallow((state) => getBoostLimit(state, profile.route)));
   const percent = getEffectivePercent(profile.boostPercent, limit);
-  const { moveDrag, endDrag } = useBoostDrag(percent, profile.route);
+  const { moveDrag, endDrag } = useBoostDrag(profile.route);
   const [requestedPercent, setRequestedPercent] = useState<number | null>(null);
 
   function handleChange(nextPercent: number): void {

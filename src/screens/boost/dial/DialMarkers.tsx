@@ -8,10 +8,11 @@ import { createRadialPath } from './dialLayout';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getDialAngleDegrees, getDialPoint } from '../../../domain/dial';
+import { BOOST_RANGE } from '../../../domain/gain';
 import { colors } from '../../../theme/tokens';
 
 const SCALE_PERCENTS = [0, 50, 100, 150, 200];
-const LABEL_RADIUS = 151;
+const LABEL_RADIUS = 152;
 const LINE_RADII = [102, 140] as const;
 /** Labels closer together than this would overlap. */
 const LABEL_SPACING_PERCENT = 15;
@@ -29,7 +30,9 @@ function LabelAnchor({ percent, rotationDegrees = 0, children }: LabelAnchorProp
 }
 
 /** Returns the rotation that aligns a label with the ring without turning it upside down. */
-function getTangentDegrees(percent: number): number {
+function getLabelRotationDegrees(percent: number): number {
+  // At the end of the scale, a rotated label would reach into the limit note.
+  if (percent === BOOST_RANGE.max) return 0;
   const angleDegrees = getDialAngleDegrees(percent);
   return angleDegrees > 90 ? angleDegrees - 180 : angleDegrees;
 }
@@ -74,7 +77,10 @@ export const DialMarkers = memo(function DialMarkers({
         </LabelAnchor>
       ))}
       {isClearOf(ceilingPercent, hearingLimitPercent) && (
-        <LabelAnchor percent={ceilingPercent} rotationDegrees={getTangentDegrees(ceilingPercent)}>
+        <LabelAnchor
+          percent={ceilingPercent}
+          rotationDegrees={getLabelRotationDegrees(ceilingPercent)}
+        >
           <Text variant="secondary" weight="medium" color={colors.danger} allowFontScaling={false}>
             {t('boost.ceiling')}
           </Text>

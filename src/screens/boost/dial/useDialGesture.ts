@@ -23,7 +23,7 @@ function convertToDialPoint({ x, y }: Point, scale: number): Point {
 
 /** Returns the drag along the ring. A touch anywhere else fails it, which lets the page scroll. */
 export function useDialGesture(percent: number, scale: number): PanGesture {
-  const { moveDrag, endDrag } = useBoostDrag(percent);
+  const { moveDrag, endDrag } = useBoostDrag();
   const drag = useSharedValue<DialDrag>({ pointerPercent: null, percent });
 
   return Gesture.Pan()
