@@ -5,6 +5,24 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 
+interface JsonStatement {
+  run(values: { json: string }): unknown;
+}
+
+const JSON_ELEMENTS = sql`json_each(${sql.placeholder('json')})`;
+
+/** Prepares the statement at its first use, so that it does not delay the launch. */
+function createJsonRunner(
+  prepareStatement: () => JsonStatement,
+): (elements: readonly unknown[]) => void {
+  let statement: JsonStatement | undefined;
+  return (elements) => {
+    if (elements.length === 0) return;
+    statement ??= prepareStatement();
+    statement.run({ json: JSON.stringify(elements) });
+  };
+}
+
 /** Prepares one atomic statement that inserts rows, or updates those with the same `primaryKey`. */
 export function prepareBulkUpsert<Table extends SQLiteTable>(
   database: Database,
@@ -12,21 +30,21 @@ export function prepareBulkUpsert<Table extends SQLiteTable>(
   primaryKey: SQLiteColumn,
 ): (rows: readonly Table['$inferSelect'][]) => void {
   const columns = Object.entries(getTableColumns(table));
-  const values = columns.map((_column, index) => sql.raw(`value ->> '$[${index}]'`));
-  const updates = columns
-    .filter(([, column]) => column !== primaryKey)
-    .map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
-  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
-  const source = sql`json_each(${sql.placeholder('json')}) where true`;
-  const statement = database
-    .insert(table)
-    .select(sql`select ${sql.join(values, sql`, `)} from ${source}`)
-    .onConflictDoUpdate({ target: primaryKey, set: Object.fromEntries(updates) })
-    .prepare();
+  const runStatement = createJsonRunner(() => {
+    const values = columns.map((_column, index) => `value ->> '$[${index}]'`).join(', ');
+    // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+    const source = sql`select ${sql.raw(values)} from ${JSON_ELEMENTS} where true`;
+    const updates = columns
+      .filter(([, column]) => column !== primaryKey)
+      .map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
+    return database
+      .insert(table)
+      .select(source)
+      .onConflictDoUpdate({ target: primaryKey, set: Object.fromEntries(updates) })
+      .prepare();
+  });
   const getValues = (row: Record<string, unknown>): unknown[] => columns.map(([key]) => row[key]);
-  return (rows) => {
-    if (rows.length > 0) statement.run({ json: JSON.stringify(rows.map(getValues)) });
-  };
+  return (rows) => runStatement(rows.map(getValues));
 }
 
 /** Prepares one atomic statement that deletes rows by `primaryKey`. */
@@ -35,11 +53,6 @@ export function prepareBulkDelete(
   table: SQLiteTable,
   primaryKey: SQLiteColumn,
 ): (keys: readonly (string | number)[]) => void {
-  const statement = database
-    .delete(table)
-    .where(sql`${primaryKey} in (select value from json_each(${sql.placeholder('json')}))`)
-    .prepare();
-  return (keys) => {
-    if (keys.length > 0) statement.run({ json: JSON.stringify(keys) });
-  };
+  const condition = sql`${primaryKey} in (select value from ${JSON_ELEMENTS})`;
+  return createJsonRunner(() => database.delete(table).where(condition).prepare());
 }

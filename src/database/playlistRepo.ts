@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { prepareBulkDelete, prepareBulkUpsert } from './bulkStatements';
 import type { Database } from './database';
@@ -12,27 +12,26 @@ export interface PlaylistRepo {
   deletePlaylists(playlistIds: readonly string[]): void;
 }
 
+const { id, trackId, position } = playlistItems;
+const ITEMS_JSON = sql<string>`json_group_array(
+  json_object('id', ${id}, 'trackId', ${trackId}, 'position', ${position}) order by ${position}
+) filter (where ${id} is not null)`;
+
 export function createPlaylistRepo(database: Database): PlaylistRepo {
   const upsertPlaylists = prepareBulkUpsert(database, playlists, playlists.id);
   const upsertItems = prepareBulkUpsert(database, playlistItems, playlistItems.id);
   const deleteItems = prepareBulkDelete(database, playlistItems, playlistItems.id);
 
-  const { id, trackId, position } = playlistItems;
-  const itemJson = sql`json_object('id', ${id}, 'trackId', ${trackId}, 'position', ${position})`;
-  const selectItems = database
-    .select({ json: sql<string>`json_group_array(${itemJson} order by ${position})` })
-    .from(playlistItems)
-    .where(eq(playlistItems.playlistId, sql.placeholder('playlistId')))
-    .prepare();
-
-  function loadItems(playlistId: string): PlaylistItem[] {
-    return JSON.parse(selectItems.get({ playlistId })?.json ?? '[]');
-  }
-
   return {
     loadPlaylists() {
-      const rows = database.select().from(playlists).all();
-      return rows.map((row) => ({ ...row, items: loadItems(row.id) }));
+      const columns = { ...getTableColumns(playlists), items: ITEMS_JSON };
+      const rows = database
+        .select(columns)
+        .from(playlists)
+        .leftJoin(playlistItems, eq(playlistItems.playlistId, playlists.id))
+        .groupBy(playlists.id)
+        .all();
+      return rows.map((row): Playlist => ({ ...row, items: JSON.parse(row.items) }));
     },
     savePlaylist({ items, ...row }, storedItems) {
       const { changedItems, removedItemIds } = diffItems(storedItems, items);

@@ -16,7 +16,7 @@ export interface TrackRepo {
 
 const COLUMNS = getTableColumns(tracks);
 // A row is read as one JSON array, because converting each value on its own dominates launch time.
-const ROW_JSON = sql<string>`json_array(${sql.join(Object.values(COLUMNS), sql`, `)})`;
+const ROW_JSON = sql`json_array(${sql.join(Object.values(COLUMNS), sql`, `)})`;
 // The cast restores the key type that Object.fromEntries discards.
 const INDEXES = Object.fromEntries(
   Object.keys(COLUMNS).map((key, index) => [key, index]),
@@ -52,8 +52,8 @@ function parseTrack(rowJson: string): Track {
 export function createTrackRepo(database: Database): TrackRepo {
   return {
     loadTracks() {
-      const rows = database.select({ json: ROW_JSON }).from(tracks).all();
-      return rows.map((row) => parseTrack(row.json));
+      const rows = database.values<[string]>(sql`select ${ROW_JSON} from ${tracks}`);
+      return rows.map((row) => parseTrack(row[0]));
     },
     loadLastTrackId() {
       const [row] = database.values<[TrackId]>(

@@ -84,6 +84,12 @@ describe('items', () => {
     expect(getTrackIds().join()).toBe(trackIds.join());
   });
 
+  test('an empty playlist survives a restart', async () => {
+    ({ playlistId } = actions.createPlaylist('Empty'));
+    await restartApp();
+    expect(getTrackIds()).toEqual([]);
+  });
+
   test('addTracks skips an id that is not in the library', () => {
     actions.addTracks(playlistId, [999, app.trackIds[0]]);
     expect(getTrackIds()).toEqual([...app.trackIds, app.trackIds[0]]);
