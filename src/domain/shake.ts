@@ -1,8 +1,8 @@
 import { smoothValue } from './smoothing';
 
 const GRAVITY_SMOOTHING_MS = 400;
-/** Above 1 g, so that the free fall in a running step or a jump is not a stroke. */
-const MIN_STROKE_G = 1.3;
+/** The free fall in a running step is 1 g, and a swinging arm adds to it. */
+const MIN_STROKE_G = 1.5;
 /** Faster reversals are the vibration after an impact; slower ones are a swinging arm. */
 const MIN_STROKE_INTERVAL_MS = 45;
 const MAX_STROKE_INTERVAL_MS = 250;
@@ -21,8 +21,13 @@ export interface AccelerationSample extends Vector {
   timestampMs: number;
 }
 
-function getDotProduct(a: Vector, b: Vector): number {
-  return a.x * b.x + a.y * b.y + a.z * b.z;
+function getMagnitude({ x, y, z }: Vector): number {
+  return Math.hypot(x, y, z);
+}
+
+/** Returns the signed length of `vector` along `axis`. */
+function getProjection(vector: Vector, axis: Vector): number {
+  return (vector.x * axis.x + vector.y * axis.y + vector.z * axis.z) / getMagnitude(axis);
 }
 
 /** Returns a high-pass filter that removes gravity from consecutive samples. */
@@ -54,12 +59,13 @@ export function createShakeDetector(onShake: () => void): (sample: AccelerationS
   return (sample) => {
     const { timestampMs } = sample;
     const acceleration = removeGravity(sample);
-    if (Math.hypot(acceleration.x, acceleration.y, acceleration.z) < MIN_STROKE_G) return;
+    if (getMagnitude(acceleration) < MIN_STROKE_G) return;
 
     const intervalMs = timestampMs - lastStroke.timestampMs;
     const isFirstStroke = intervalMs > MAX_STROKE_INTERVAL_MS;
     const isReversal =
-      intervalMs >= MIN_STROKE_INTERVAL_MS && getDotProduct(acceleration, lastStroke) < 0;
+      intervalMs >= MIN_STROKE_INTERVAL_MS &&
+      getProjection(acceleration, lastStroke) <= -MIN_STROKE_G;
     if (!isFirstStroke && !isReversal) return;
 
     lastStroke = { ...acceleration, timestampMs };

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CassetteDeck } from './cassette/CassetteDeck';
@@ -18,7 +18,10 @@ const DECK_COMPONENTS: Record<DeckStyle, ComponentType<DeckProps>> = {
 };
 
 /** Draws one deck in the pose given by `motion`. */
-export function Deck({ deckStyle, ...deckProps }: DeckProps & { deckStyle: DeckStyle }): ReactNode {
+export const Deck = memo(function Deck({
+  deckStyle,
+  ...deckProps
+}: DeckProps & { deckStyle: DeckStyle }): ReactNode {
   const DeckComponent = DECK_COMPONENTS[deckStyle];
   const square = { width: deckProps.size, height: deckProps.size };
   return (
@@ -26,7 +29,7 @@ export function Deck({ deckStyle, ...deckProps }: DeckProps & { deckStyle: DeckS
       <DeckComponent {...deckProps} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   deck: { overflow: 'hidden', pointerEvents: 'none' },

@@ -39,7 +39,7 @@ export function DeckPager({ size }: { size: number }): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View {...adjustableProps} style={{ width: size }}>
+      <View {...adjustableProps} style={[styles.pager, { width: size }]}>
         <View style={{ height: size }}>
           {DECK_STYLES.map((deckStyle, index) => (
             <DeckPage
@@ -64,6 +64,7 @@ export function DeckPager({ size }: { size: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  pager: { alignSelf: 'center' },
   footer: {
     height: DECK_PAGER_FOOTER_HEIGHT,
     flexDirection: 'row',

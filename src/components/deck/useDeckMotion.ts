@@ -27,18 +27,20 @@ function getTransport({ status, position }: PlaybackState): DeckTransport {
   return { isPlaying: status === 'playing', progress };
 }
 
-/** Returns true while `isPowered` and for the run-down after it. */
-function useIsMotorTurning(isPowered: boolean): boolean {
-  const [isTurning, setIsTurning] = useState(isPowered);
-  if (isPowered && !isTurning) setIsTurning(true);
+/** Returns true while `isAnimating`, and during the run-down after it if that is visible. */
+function useIsMoving(isAnimating: boolean, isVisible: boolean): boolean {
+  const [isMoving, setIsMoving] = useState(isAnimating);
+  if (isAnimating && !isMoving) setIsMoving(true);
+  if (!isVisible && isMoving) setIsMoving(false);
 
+  const isRunningDown = isMoving && !isAnimating;
   useEffect(() => {
-    if (isPowered || !isTurning) return;
-    const timeout = setTimeout(() => setIsTurning(false), RUN_DOWN_MS);
+    if (!isRunningDown) return;
+    const timeout = setTimeout(() => setIsMoving(false), RUN_DOWN_MS);
     return () => clearTimeout(timeout);
-  }, [isPowered, isTurning]);
+  }, [isRunningDown]);
 
-  return isTurning;
+  return isMoving;
 }
 
 /** Follows playback on the UI thread, without renders. It does no frame work unless the deck moves. */
@@ -46,7 +48,7 @@ export function useDeckMotion(deckStyle: DeckStyle): SharedValue<DeckMotion> {
   const { playback } = useStores();
   const isVisible = useIsVisible();
   const isAnimating = useIsAnimating();
-  const isMoving = useIsMotorTurning(isAnimating) && isVisible;
+  const isMoving = useIsMoving(isAnimating, isVisible);
   const spectrum = useSpectrum(isAnimating && SPECTRUM_DECK_STYLES.includes(deckStyle));
   const initialTransport = getTransport(playback.getState());
   const transport = useSharedValue(initialTransport);

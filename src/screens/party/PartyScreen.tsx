@@ -10,7 +10,6 @@ import { PartyHeader } from './PartyHeader';
 import { PartyTransport } from './PartyTransport';
 import { PartyVisualizer } from './PartyVisualizer';
 import { ShowControlsOverlay } from './ShowControlsOverlay';
-import { StrobeBackdrop } from './StrobeBackdrop';
 import { StrobeFlash } from './StrobeFlash';
 import { StrobeSheets } from './StrobeSheets';
 import { useIsStrobeFlashing } from './useIsStrobeFlashing';
@@ -48,12 +47,12 @@ export function PartyScreen(): ReactNode {
   const isLandscape = useIsLandscape();
   const isFlashing = useIsStrobeFlashing();
   const sendStrobeEvent = usePartyStore((state) => state.sendStrobeEvent);
-  const [hasControls, setHasControls] = useState(true);
+  const [showsControls, setShowsControls] = useState(true);
   useScreenOpenReport();
 
-  function showControls(): void {
+  function handleOverlayPress(): void {
     sendStrobeEvent({ type: 'stop' });
-    setHasControls(true);
+    setShowsControls(true);
   }
 
   return (
@@ -62,19 +61,19 @@ export function PartyScreen(): ReactNode {
       <EdgeGlow />
       {isFlashing && <StrobeFlash />}
       <SafeAreaView edges={SAFE_AREA_EDGES} style={[styles.content, isLandscape && styles.row]}>
-        <View style={[styles.mainPane, !hasControls && styles.aboveHint]}>
-          {hasControls && <PartyHeader onHideControls={() => setHasControls(false)} />}
+        <View style={[styles.mainPane, !showsControls && styles.aboveHint]}>
+          {showsControls && <PartyHeader onHideControls={() => setShowsControls(false)} />}
           <PartyVisualizer />
-          {hasControls && isLandscape && <PartyTransport />}
+          {showsControls && isLandscape && <PartyTransport />}
         </View>
-        {hasControls && (
+        {showsControls && (
           <View style={[styles.controlsPane, isLandscape && styles.sidePane]}>
             <PartyControls />
             {!isLandscape && <PartyTransport />}
           </View>
         )}
       </SafeAreaView>
-      {!hasControls && <ShowControlsOverlay onPress={showControls} />}
+      {!showsControls && <ShowControlsOverlay onPress={handleOverlayPress} />}
       <StrobeSheets />
     </View>
   );
@@ -84,9 +83,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   content: {
     flex: 1,
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xxl,
+    paddingVertical: spacing.xl,
   },
   row: { flexDirection: 'row', paddingHorizontal: spacing.xxl },
   mainPane: { flex: 1, minHeight: MIN_MAIN_PANE_HEIGHT, gap: spacing.xs },

@@ -8,9 +8,9 @@ import { useDeckMotion } from '../../components/deck/useDeckMotion';
 import { Text } from '../../components/Text';
 import { useCurrentTrack } from '../../hooks/useCurrentTrack';
 import { formatArtist } from '../../i18n/format';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 
-const MAX_RING_SIZE = 320;
+const MAX_RING_SIZE = 300;
 
 /** The spectrum ring, as large as fits, above the current track's title. */
 export function PartyVisualizer(): ReactNode {
@@ -23,7 +23,7 @@ export function PartyVisualizer(): ReactNode {
   return (
     <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={styles.area}>
       {ringSize > 0 && (
-        <StrobeBackdrop style={styles.ring}>
+        <StrobeBackdrop>
           <Deck deckStyle="ring" size={ringSize} track={track} motion={motion} />
         </StrobeBackdrop>
       )}
@@ -50,6 +50,5 @@ export function PartyVisualizer(): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  ring: { borderRadius: radii.pill },
   caption: { maxWidth: '100%', paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
 });

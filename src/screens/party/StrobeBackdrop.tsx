@@ -9,5 +9,5 @@ import { radii } from '../../theme/tokens';
 export function StrobeBackdrop({ style, ...viewProps }: ViewProps): ReactNode {
   const { sheetBackground } = useTheme();
   const backgroundColor = useIsStrobeFlashing() ? sheetBackground : 'transparent';
-  return <View style={[{ borderRadius: radii.card, backgroundColor }, style]} {...viewProps} />;
+  return <View style={[{ borderRadius: radii.pill, backgroundColor }, style]} {...viewProps} />;
 }

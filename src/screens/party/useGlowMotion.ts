@@ -5,12 +5,12 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { useIsStrobeFlashing } from './useIsStrobeFlashing';
 import { advanceBassPulse, IDLE_BASS_PULSE } from '../../domain/bassPulse';
 import { useFrameLoop } from '../../hooks/useFrameLoop';
 import { useIsAnimating } from '../../hooks/useIsAnimating';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useSpectrum } from '../../hooks/useSpectrum';
-import { useIsStrobeFlashing } from './useIsStrobeFlashing';
 
 const IDLE_DEGREES_PER_SECOND = 12;
 const PLAYING_DEGREES_PER_SECOND = 40;
@@ -24,15 +24,15 @@ interface GlowMotion {
 export function useGlowMotion(): GlowMotion {
   const isVisible = useIsVisible();
   const isMotionReduced = useReducedMotion();
-  const isPlaying = useIsAnimating();
+  const isAnimating = useIsAnimating();
   const isFlashing = useIsStrobeFlashing();
   // Pulses between the strobe's flashes would raise the flash rate above the confirmed one.
-  const spectrum = useSpectrum(isPlaying && !isFlashing);
+  const spectrum = useSpectrum(isAnimating && !isFlashing);
   const rotationDegrees = useSharedValue(0);
   const pulse = useSharedValue(IDLE_BASS_PULSE);
   const bassLevel = useDerivedValue(() => pulse.get().level);
 
-  const degreesPerSecond = isPlaying ? PLAYING_DEGREES_PER_SECOND : IDLE_DEGREES_PER_SECOND;
+  const degreesPerSecond = isAnimating ? PLAYING_DEGREES_PER_SECOND : IDLE_DEGREES_PER_SECOND;
   useFrameLoop({ isActive: isVisible && !isMotionReduced }, (elapsedMs) => {
     'worklet';
     rotationDegrees.set((rotationDegrees.get() + (degreesPerSecond * elapsedMs) / 1000) % 360);

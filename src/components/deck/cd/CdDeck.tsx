@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAnimatedStyle } from 'react-native-reanimated';
-import { Circle, Path } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 
 import { DIFFRACTION_STOPS, getDriftDegrees, LABEL_REFLECTION_STOPS } from './reflections';
 import { useTheme } from '../../../hooks/useTheme';
@@ -8,7 +8,6 @@ import { colors } from '../../../theme/tokens';
 import type { DeckProps } from '../deckProps';
 import { ConicDisc } from '../drawing/ConicDisc';
 import { DiscLabel } from '../drawing/DiscLabel';
-import { buildCirclesPath } from '../drawing/geometry';
 import { Gradient, type GradientStops } from '../drawing/Gradient';
 import { EDGE_HIGHLIGHT, EDGE_SHADOW, RECESS_COLOR, STEEL } from '../drawing/materials';
 import { SvgLayer } from '../drawing/SvgLayer';
@@ -18,9 +17,8 @@ const DATA_RADIUS = 93.5;
 const LABEL_RADIUS = 47;
 const HUB_RADIUS = 16;
 const HOLE_RADIUS = 9;
-const DATA_TRACKS_PATH = buildCirclesPath(LABEL_RADIUS + 4, DATA_RADIUS, 1.5);
 const SURFACE_SHADING: GradientStops = [
-  [0.5, colors.white, 0.4],
+  [0.5, colors.white, 0.3],
   [0.72, colors.white, 0.04],
   [0.9, colors.white, 0],
   [1, colors.white, 0.25],
@@ -50,7 +48,6 @@ export function CdDeck({ size, track, motion }: DeckProps): ReactNode {
         <Gradient direction="radial" stops={SURFACE_SHADING}>
           <Circle r={DATA_RADIUS} {...EDGE_SHADOW} />
         </Gradient>
-        <Path d={DATA_TRACKS_PATH} {...EDGE_SHADOW} strokeOpacity={0.045} />
         <Gradient direction="diagonal" stops={STEEL}>
           <Circle r={LABEL_RADIUS + 3} {...EDGE_SHADOW} strokeOpacity={0.25} />
         </Gradient>

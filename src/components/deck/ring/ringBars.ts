@@ -7,8 +7,21 @@ const MAX_LENGTH = 31;
 /** Music lies between these band magnitudes, -51 and -6 dBFS. */
 const MIN_MAGNITUDE = 0.15;
 const MAX_MAGNITUDE = 0.9;
+const PEAK_FALLOFF_PER_BAND = 0.1;
 
-export function getBarLength(magnitude: number): number {
+/** Raises the neighbors of each peak, so that a pure tone moves a group of bars. */
+function spreadPeaks(bands: readonly number[]): number[] {
+  'worklet';
+  return bands.map((_, index) =>
+    bands.reduce(
+      (maximum, band, otherIndex) =>
+        Math.max(maximum, band - PEAK_FALLOFF_PER_BAND * Math.abs(otherIndex - index)),
+      0,
+    ),
+  );
+}
+
+function getBarLength(magnitude: number): number {
   'worklet';
   const fraction = clamp((magnitude - MIN_MAGNITUDE) / (MAX_MAGNITUDE - MIN_MAGNITUDE), 0, 1);
   // Squaring restores some of the contrast that the decibel scale removes.
@@ -19,7 +32,7 @@ export function getBarLength(magnitude: number): number {
 export function buildBarsPath(bands: readonly number[]): string {
   'worklet';
   let path = '';
-  bands.forEach((magnitude, index) => {
+  spreadPeaks(bands).forEach((magnitude, index) => {
     const outerRadius = INNER_RADIUS + getBarLength(magnitude);
     const rightDegrees = 180 * (1 - (index + 0.5) / bands.length);
     for (const degrees of [rightDegrees, -rightDegrees]) {

@@ -6,7 +6,7 @@ import { getCenteredRect } from '../drawing/geometry';
 import { Gradient, type GradientStops } from '../drawing/Gradient';
 import { EDGE_SHADOW, RECESS_COLOR, ROUND_SHADOW, STEEL } from '../drawing/materials';
 
-export const PLINTH_RECT = getCenteredRect(178, 174, 11);
+export const PLINTH_RECT = getCenteredRect(178, 176, 11);
 
 const WALNUT: GradientStops = [
   [0, '#a06a3a'],
@@ -46,11 +46,7 @@ function PlinthControls(): ReactNode {
         <Gradient direction="diagonal" stops={STEEL}>
           <Rect {...getCenteredRect(20, 10, 2.2)} />
         </Gradient>
-        <Path
-          d="M-4.6 -2.2L-0.8 0L-4.6 2.2ZM1 -2h1.2v4H1ZM3.2 -2h1.2v4H3.2Z"
-          fill={RECESS_COLOR}
-          fillOpacity={0.75}
-        />
+        <Path d="M-2.5 -2.5v5M0 -2.5v5M2.5 -2.5v5" {...EDGE_SHADOW} strokeWidth={0.8} />
       </G>
       <G transform="translate(71 69)">
         <Gradient direction="radial" stops={ROUND_SHADOW}>

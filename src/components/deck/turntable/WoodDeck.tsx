@@ -15,7 +15,7 @@ import { RECESS_COLOR, ROUND_SHADOW, STEEL } from '../drawing/materials';
 import { SvgLayer } from '../drawing/SvgLayer';
 
 const VINYL_SCALE = 0.78;
-const VINYL_CENTER: Point = { x: 1, y: -7 };
+const VINYL_CENTER: Point = { x: 1, y: -5 };
 const PLATTER_CENTER: Point = {
   x: VINYL_CENTER.x + RECORD_CENTER.x * VINYL_SCALE,
   y: VINYL_CENTER.y + RECORD_CENTER.y * VINYL_SCALE,

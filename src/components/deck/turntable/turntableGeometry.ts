@@ -8,7 +8,7 @@ export const INNER_GROOVE_RADIUS = 45;
 export const ARM_PIVOT: Point = { x: 80, y: -70 };
 /** The position of the stylus relative to the pivot, before the arm is rotated. */
 export const STYLUS_OFFSET: Point = { x: -21, y: 121 };
-export const PARKED_ARM_DEGREES = -9;
+export const PARKED_ARM_DEGREES = -11;
 
 /** The arm swings below this motor speed and is lowered above it. */
 const LOWERING_SPEED = 0.7;
