@@ -41,12 +41,10 @@ export function SheetPanel({ isOpen, onClose, title, children }: SheetProps): Re
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   useEffect(() => {
-    if (isOpen) {
-      sheetRef.current?.snapToIndex(0);
-    } else {
-      Keyboard.dismiss();
-      sheetRef.current?.close();
-    }
+    // On opening too, because the keyboard of a screen's search field would cover the sheet.
+    Keyboard.dismiss();
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else sheetRef.current?.close();
   }, [isOpen]);
 
   return (
