@@ -31,8 +31,8 @@ export function createPlayerEffects(
   let appliedRequest: EffectRequest | null = null;
 
   /**
-   * Volume falls before the chain changes and rises after it. Natively, PlayoutGuard then defers
-   * the rise for as long as audio with a higher chain gain is still buffered.
+   * Volume falls before the chain changes and rises after it. Natively, PlayoutGuard lowers it
+   * further for as long as audio with a higher chain gain is still buffered.
    */
   async function flushChanges(): Promise<void> {
     const request = latestRequest;
