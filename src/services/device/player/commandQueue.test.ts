@@ -41,6 +41,12 @@ test('player_already_initialized counts as a successful setup', async () => {
   expect(nativePlayer.track).toMatchObject({ url: SOURCE.uri });
 });
 
+test('setup pauses a player that outlived a JavaScript reload', async () => {
+  nativePlayer.playWhenReady = true;
+  await loadSource();
+  expect(nativePlayer.playWhenReady).toBe(false);
+});
+
 test('a failed setup is reported through onError', async () => {
   TrackPlayer.setupPlayer.mockRejectedValue(new Error());
   await loadSource();
@@ -63,6 +69,7 @@ test('a failed load is reported although the following play succeeds', async () 
 });
 
 test('pause resolves when the player rejects it', async () => {
+  await loadSource();
   TrackPlayer.pause.mockRejectedValue(new Error());
   await expect(engine.pause()).resolves.toBeUndefined();
 });

@@ -13,6 +13,8 @@ export async function setUpPlayer(): Promise<void> {
   } catch (error) {
     if (!isAlreadyInitialized(error)) throw error;
   }
+  // The native player outlives a JavaScript reload, whereas the new stores start paused.
+  await TrackPlayer.pause();
   // Each call of updateOptions replaces all options.
   await TrackPlayer.updateOptions({
     // The behavior that stops playback exits the process, which would end the global effect too.
