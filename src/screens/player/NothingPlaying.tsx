@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { PlayerHeader } from './PlayerHeader';
 import { Deck } from '../../components/deck/Deck';
 import { STOPPED_MOTION } from '../../components/deck/deckMotion';
 import { EmptyState } from '../../components/EmptyState';
+import { spacing } from '../../theme/tokens';
 
 const DECK_HEIGHT_FRACTION = 0.3;
 
@@ -20,7 +21,11 @@ export function NothingPlaying(): ReactNode {
     <>
       <PlayerHeader />
       <EmptyState
-        illustration={<Deck deckStyle="vinyl" size={deckSize} track={undefined} motion={motion} />}
+        illustration={
+          <View style={styles.deck}>
+            <Deck deckStyle="vinyl" size={deckSize} track={undefined} motion={motion} />
+          </View>
+        }
         title={t('player.empty.title')}
         message={t('player.empty.message')}
         action={{
@@ -31,3 +36,7 @@ export function NothingPlaying(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  deck: { marginBottom: spacing.md },
+});

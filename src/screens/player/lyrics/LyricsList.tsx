@@ -5,6 +5,7 @@ import { LyricsListItem } from './LyricsListItem';
 import { useAutoScroll } from './useAutoScroll';
 import { findCurrentRowIndex, type LyricRow } from '../../../domain/lyricsRows';
 import { getPositionMs, type PositionSnapshot } from '../../../domain/playback';
+import { useIsVisible } from '../../../hooks/useIsVisible';
 import { usePlaybackStore } from '../../../hooks/useStores';
 import { useTimedValue } from '../useTimedValue';
 
@@ -34,7 +35,9 @@ interface LyricsListProps {
 export function LyricsList({ rows, height }: LyricsListProps): ReactNode {
   const seek = usePlaybackStore((state) => state.seek);
   const currentIndex = useCurrentRowIndex(rows);
-  const { listProps, resumeAutoScroll } = useAutoScroll(rows[Math.max(currentIndex, 0)]);
+  // A hidden list cannot scroll, so it gets its target when it becomes visible.
+  const scrollTarget = useIsVisible() ? rows[Math.max(currentIndex, 0)] : undefined;
+  const { listProps, resumeAutoScroll } = useAutoScroll(scrollTarget);
 
   const seekToRow = useCallback(
     ({ timeMs }: LyricRow) => {

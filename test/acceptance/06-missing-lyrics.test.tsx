@@ -1,0 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl } from '../renderApp';
+import { renderPlayer } from '../renderPlayer';
+
+jest.useFakeTimers();
+
+test('a track without lyrics shows "No lyrics" and an "Attach .lrc" button', async () => {
+  await renderPlayer();
+
+  await pressControl('Lyrics');
+
+  expect(screen.getByText('No lyrics')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Attach .lrc' })).toBeEnabled();
+});
