@@ -112,9 +112,10 @@ describe('a deck does no work', () => {
     expect(await measureWork(app)).toEqual(NO_WORK);
   });
 
-  test('on the Settings tab, which shows the previews', async () => {
+  test('on another tab, with the deck previews shown', async () => {
     const app = await renderDeck('wood');
     await pressControl('Settings', 'tab');
+    await pressControl(/^Default deck/);
     await advanceTime(100);
     expect(await measureWork(app)).toEqual(NO_WORK);
   });

@@ -14,9 +14,10 @@ import { SvgLayer } from '../drawing/SvgLayer';
 
 const DISC_RADIUS = 96;
 const DATA_RADIUS = 93.5;
-const LABEL_RADIUS = 47;
-const HUB_RADIUS = 16;
-const HOLE_RADIUS = 9;
+const LABEL_RADIUS = 50;
+/** Covers the note of the artwork placeholder. */
+const HUB_RADIUS = 21;
+const HOLE_RADIUS = 11;
 const SURFACE_SHADING: GradientStops = [
   [0.5, colors.white, 0.3],
   [0.72, colors.white, 0.04],
@@ -58,7 +59,7 @@ export function CdDeck({ size, track, motion }: DeckProps): ReactNode {
         <Gradient direction="diagonal" stops={LABEL_REFLECTION_STOPS}>
           <Circle r={LABEL_RADIUS} />
         </Gradient>
-        <Circle r={HUB_RADIUS + 2.5} fill={colors.white} fillOpacity={0.3} {...EDGE_HIGHLIGHT} />
+        <Circle r={HUB_RADIUS + 0.6} fill={RECESS_COLOR} />
         <Gradient direction="diagonal" stops={STEEL}>
           <Circle r={HUB_RADIUS} />
         </Gradient>
