@@ -2,3 +2,20 @@
 [data-testid='lyrics-list'] {
   mask-image: linear-gradient(transparent, black 20%, black 80%, transparent);
 }
+
+/*
+ * Android calls onLayout when a view moves, but react-native-web only when it is resized. This
+ * resizes each row that an insertion moves, so the reorderable list learns the row's new offset.
+ */
+[data-testid='reorderable-list'] > div > div:nth-child(even) {
+  padding-right: 0.1px;
+}
+
+/*
+ * A covered screen keeps its layout on Android. With display: none, FlashList would measure every
+ * row as 0 px high and render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
