@@ -9,8 +9,10 @@ function formatTotalTime(durationMs: number): string {
   return i18n.t('library.totalTime.hours', { hours, minutes });
 }
 
-/** Formats as "24 songs · 1 hr 32 min". The time is omitted when `trackCount` is 0. */
+/** Formats as "24 songs · 1 hr 32 min". */
 export function formatTrackTotals(trackCount: number, durationMs: number): string {
-  const totalTime = trackCount === 0 ? null : formatTotalTime(durationMs);
-  return joinDetails(i18n.t('common.songCount', { count: trackCount }), totalTime);
+  return joinDetails(
+    i18n.t('common.songCount', { count: trackCount }),
+    formatTotalTime(durationMs),
+  );
 }

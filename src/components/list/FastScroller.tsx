@@ -11,7 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '../../domain/math';
 import { useTheme } from '../../hooks/useTheme';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { applyAlpha, colors, radii, sizes, spacing } from '../../theme/tokens';
 import { getAdjustableProps } from '../slider/getAdjustableProps';
 import { Text } from '../Text';
 
@@ -79,6 +79,7 @@ export function FastScroller({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (dragFraction.get() ?? scrollFraction.get()) * travel }],
   }));
+  const thumbColor = isDragging ? accent : applyAlpha(accent, 0.6);
   const adjustableProps = getAdjustableProps({
     label: t('library.fastScroll.label'),
     valueText: label,
@@ -99,7 +100,7 @@ export function FastScroller({
                 </Text>
               </View>
             )}
-            <View {...adjustableProps} style={[styles.thumb, { backgroundColor: accent }]} />
+            <View {...adjustableProps} style={[styles.thumb, { backgroundColor: thumbColor }]} />
           </Animated.View>
         )}
       </View>

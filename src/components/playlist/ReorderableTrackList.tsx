@@ -88,6 +88,7 @@ export function ReorderableTrackList<Item extends TrackItem>({
     <>
       <ReorderableList
         ref={listRef}
+        testID="reorderable-list"
         data={mutableItems}
         keyExtractor={(item) => String(item.id)}
         renderItem={renderItem}

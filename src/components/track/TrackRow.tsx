@@ -38,6 +38,7 @@ export function TrackRow({
   const { accent } = useTheme();
   const duration = formatDuration(track.durationMs);
   const details = track.isAvailable ? subtitle : t('common.playback.unavailable');
+  const titleColor = track.isAvailable ? colors.text : colors.textMuted;
 
   return (
     <View style={[styles.row, isCurrent && { backgroundColor: applyAlpha(accent, 0.09) }]}>
@@ -45,17 +46,12 @@ export function TrackRow({
       <PressableRow
         aria-label={[track.title, details, duration].join(', ')}
         aria-selected={isCurrent}
-        style={[
-          styles.pressable,
-          !leading && styles.leftGutter,
-          !trailing && styles.rightGutter,
-          !track.isAvailable && styles.unavailable,
-        ]}
+        style={[styles.pressable, !leading && styles.leftGutter, !trailing && styles.rightGutter]}
         {...pressableProps}
       >
-        {thumbnail}
+        <View style={!track.isAvailable && styles.unavailable}>{thumbnail}</View>
         <View style={styles.labels}>
-          <Text variant="row" color={isCurrent ? accent : colors.text} numberOfLines={1}>
+          <Text variant="row" color={isCurrent ? accent : titleColor} numberOfLines={1}>
             {track.title}
           </Text>
           <Text variant="secondary" color={colors.textMuted} numberOfLines={1}>

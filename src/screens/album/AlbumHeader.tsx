@@ -31,16 +31,17 @@ export function AlbumHeader({ album, minHeight }: { album: Album; minHeight: num
 
   return (
     <View style={{ minHeight }}>
-      <View style={styles.artwork}>
-        <Artwork trackId={album.trackIds[0]} size={width} radius={0} />
+      <View style={[styles.artwork, { height: minHeight }]}>
+        <Artwork trackId={album.trackIds[0]} size={Math.max(width, minHeight)} radius={0} />
       </View>
       <LinearGradient
-        colors={[textOverlay, artworkOverlay, artworkOverlay, textOverlay]}
+        colors={[textOverlay, artworkOverlay, textOverlay]}
+        locations={[0, 0.4, 1]}
         style={[styles.overlay, { minHeight: insets.top + sizes.touchTarget }]}
       />
       <LinearGradient
         colors={[textOverlay, background]}
-        locations={[0, isLandscape ? 1 : 0.6]}
+        locations={[0, 0.7]}
         style={[styles.summary, isLandscape && styles.landscapeSummary]}
       >
         <View style={[styles.labels, isLandscape && styles.landscapeLabels]}>
@@ -67,7 +68,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     width: '100%',
-    maxHeight: '99%',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

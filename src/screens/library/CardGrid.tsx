@@ -32,12 +32,10 @@ export function CardGrid<Item extends { id: string }>({
   const cardWidth = 2 * Math.floor(contentWidth / columnCount / 2 - CELL_PADDING);
 
   return (
-    // A hidden screen reports a width of 0.
-    <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
-      style={styles.grid}
-    >
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.grid}>
       <FastScrollList
+        // Another width changes the height of every card, so the list must measure again.
+        key={cardWidth}
         items={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}

@@ -52,7 +52,7 @@ function ScanNotice({ status }: { status: 'slow' | 'failed' }): ReactNode {
   const { t } = useTranslation();
   const rescan = useRescan();
   return (
-    <Card style={[styles.card, styles.line]}>
+    <Card style={[styles.card, styles.line, styles.notice]}>
       <Icon {...NOTICE_ICONS[status]} />
       <View accessible role="alert" aria-live="polite" style={styles.labels}>
         <Text variant="label">{t(`library.scan.${status}.title`)}</Text>
@@ -84,5 +84,7 @@ const styles = StyleSheet.create({
   },
   progressCard: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1, gap: 2 },
+  // A long translation of Rescan moves to its own line.
+  notice: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  labels: { flexGrow: 1, flexBasis: 150, gap: 2 },
 });

@@ -57,7 +57,7 @@ export function PlaylistDetail({ playlist }: { playlist: Playlist }): ReactNode 
       <DetailBar
         title={name}
         scrollOffset={scrollOffset}
-        opaqueOffset={items.length > 0 ? coverSize : Infinity}
+        opaqueOffset={coverSize}
         trailing={
           <>
             {items.length > 0 && <IconButton {...addAction} iconSize={28} />}

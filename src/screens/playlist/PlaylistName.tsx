@@ -7,7 +7,7 @@ import { NameSheet } from '../../components/sheet/NameSheet';
 import { Text } from '../../components/Text';
 import type { Playlist } from '../../domain/playlist';
 import { usePlaylistStore } from '../../hooks/useStores';
-import { colors, sizes } from '../../theme/tokens';
+import { colors, sizes, spacing } from '../../theme/tokens';
 
 interface PlaylistNameProps {
   playlist: Playlist;
@@ -51,6 +51,10 @@ export function PlaylistName({ playlist, isCentered }: PlaylistNameProps): React
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   // The padding balances the button, so that the text itself is centered.
-  centeredLine: { justifyContent: 'center', paddingLeft: sizes.touchTarget },
+  centeredLine: {
+    justifyContent: 'center',
+    marginHorizontal: spacing.sm,
+    paddingLeft: sizes.touchTarget,
+  },
   name: { flexShrink: 1, fontSize: 28 },
 });
