@@ -36,3 +36,16 @@ test('handles that touch each other can both be dragged', async ({ app, page }) 
   await expect(startHandle).toHaveAttribute('aria-valuetext', /^0:2[678]/);
   await expect(endHandle).toHaveAttribute('aria-valuetext', /^0:3[123]/);
 });
+
+test('dragging between the handles moves the whole range', async ({ app, page }) => {
+  await app.dragBy(page.getByTestId('selection'), 15 * PIXELS_PER_SECOND, 0);
+  const overview = page.getByRole('slider', { name: 'Clip position' });
+  await expect(overview).toHaveAttribute('aria-valuetext', /^0:1(\d) to 0:4\1$/);
+});
+
+test('a held stepper keeps moving its edge', async ({ app, page }) => {
+  await app.getButton('End later').hover();
+  await page.mouse.down();
+  const endHandle = page.getByRole('slider', { name: 'Clip end' });
+  await expect(endHandle).not.toHaveAttribute('aria-valuetext', /^0:30/);
+});

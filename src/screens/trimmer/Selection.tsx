@@ -50,7 +50,7 @@ export function Selection({ trim, x, dpPerMs }: SelectionProps): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={[styles.selection, frame, tint]}>
+      <View testID="selection" style={[styles.selection, frame, tint]}>
         {isPreviewing && <Playhead startMs={range.startMs} dpPerMs={dpPerMs} />}
       </View>
     </GestureDetector>

@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.danger,
+    boxShadow: `0 2px 6px 2px ${colors.scrim}`,
   },
 });
