@@ -1,4 +1,4 @@
-import type { PlaybackStore } from './playbackStore';
+import { isEngineInUse, type PlaybackStore } from './playbackStore';
 import type { StoreContext } from './storeContext';
 
 /** Routes notification, lock-screen and headset commands to the actions that the screens call. */
@@ -10,7 +10,7 @@ export function connectRemoteCommands(
   const handlers = {
     play: actions.play,
     pause: actions.pause,
-    playPause: actions.togglePlayback,
+    playPause: () => (isEngineInUse(playback.getState()) ? actions.pause() : actions.play()),
     stop: actions.stop,
     next: actions.skipToNext,
     previous: actions.skipToPrevious,

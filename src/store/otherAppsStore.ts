@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EffectStore } from './effectStore';
 import { type LifecycleStore, subscribeToResume } from './lifecycleStore';
-import type { PlaybackState, PlaybackStore } from './playbackStore';
+import { isEngineInUse, type PlaybackStore } from './playbackStore';
 import type { SettingsStore } from './settingsStore';
 import type { StoreContext } from './storeContext';
 import { AUTOMATIC_RAMP_MS } from '../domain/gain';
@@ -22,10 +22,6 @@ interface Dependencies {
   settings: SettingsStore;
   effects: EffectStore;
   playback: PlaybackStore;
-}
-
-function isEngineInUse({ status, isSuspended }: PlaybackState): boolean {
-  return status === 'playing' || isSuspended;
 }
 
 /** Runs the global effect, which stays neutral while the in-app chain applies the same gain. */

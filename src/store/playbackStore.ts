@@ -15,7 +15,7 @@ import {
 import { type Direction, getCurrentEntry } from '../domain/queue';
 import type { TrackId } from '../domain/track';
 
-export interface PlaybackState {
+interface PlaybackState {
   /** Stays 'playing' during a call or an alarm, after which the engine resumes by itself. */
   status: PlaybackStatus;
   /** Changes twice a second, so components read it through the position hooks. */
@@ -28,7 +28,6 @@ export interface PlaybackState {
   play(): void;
   /** Resolves when the engine has paused. */
   pause(): Promise<void>;
-  togglePlayback(): void;
   stop(): void;
   seek(positionMs: number): void;
   /** Loads the queue entry at `index` from its start and keeps the play or pause state. */
@@ -42,6 +41,10 @@ export interface PlaybackState {
 }
 
 export type PlaybackStore = StoreApi<PlaybackState>;
+
+export function isEngineInUse({ status, isSuspended }: PlaybackState): boolean {
+  return status === 'playing' || isSuspended;
+}
 
 export function createPlaybackStore(
   { services: { audioEngine }, repo }: StoreContext,
@@ -73,10 +76,6 @@ export function createPlaybackStore(
       const pausePromise = audioEngine.pause();
       if (get().status === 'playing') updatePlayback({ isAdvancing: false }, 'paused');
       return pausePromise;
-    },
-    togglePlayback() {
-      if (get().status === 'playing' || get().isSuspended) void get().pause();
-      else get().play();
     },
     stop() {
       loader.invalidateSource();

@@ -11,9 +11,9 @@ interface TransportButtonProps {
 export function PlayPauseButton({ iconSize }: TransportButtonProps): ReactNode {
   const { t } = useTranslation();
   const action = usePlaybackStore((state) => (state.status === 'playing' ? 'pause' : 'play'));
-  const togglePlayback = usePlaybackStore((state) => state.togglePlayback);
+  const runAction = usePlaybackStore((state) => state[action]);
   const label = t(`common.playback.${action}`);
-  return <IconButton icon={action} iconSize={iconSize} label={label} onPress={togglePlayback} />;
+  return <IconButton icon={action} iconSize={iconSize} label={label} onPress={runAction} />;
 }
 
 export function SkipButton({

@@ -4,7 +4,7 @@ import { type DerivedValue, useAnimatedProps, useDerivedValue } from 'react-nati
 import Svg, { Defs, Line, LinearGradient, Stop } from 'react-native-svg';
 
 import { TRACK_INSET } from './plotLayout';
-import { AnimatedPath } from '../../components/sound/AnimatedPath';
+import { AnimatedPath } from '../../components/AnimatedPath';
 import { createCurvePath } from '../../components/sound/createCurvePath';
 import { BAND_GAIN_RANGE } from '../../domain/equalizer';
 import type { Size } from '../../hooks/useLayoutSize';

@@ -4,7 +4,7 @@ import { useAnimatedProps } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { TRACK_INSET } from './plotLayout';
-import { AnimatedPath } from '../../components/sound/AnimatedPath';
+import { AnimatedPath } from '../../components/AnimatedPath';
 import { SPECTRUM_BAND_COUNT } from '../../domain/spectrum';
 import { useIsAnimating } from '../../hooks/useIsAnimating';
 import type { Size } from '../../hooks/useLayoutSize';

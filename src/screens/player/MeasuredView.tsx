@@ -1,22 +1,18 @@
-import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Size, useLayoutSize } from '../../hooks/useLayoutSize';
 
 interface MeasuredViewProps {
-  children(layout: LayoutRectangle): ReactNode;
+  children(size: Size): ReactNode;
 }
 
 /** Fills the remaining space and renders `children` once its size is known. */
 export function MeasuredView({ children }: MeasuredViewProps): ReactNode {
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // A hidden tab has no size.
-    if (nativeEvent.layout.height > 0) setLayout(nativeEvent.layout);
-  }
-
+  const [size, handleLayout] = useLayoutSize();
   return (
     <View testID="measured-view" onLayout={handleLayout} style={styles.fill}>
-      {layout && children(layout)}
+      {size && children(size)}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
-import { Circle, Path } from 'react-native-svg';
+import { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
+import { Circle } from 'react-native-svg';
 
 import { buildBarsPath } from './ringBars';
 import { useTheme } from '../../../hooks/useTheme';
+import { AnimatedPath } from '../../AnimatedPath';
 import type { DeckProps } from '../deckProps';
 import { Gradient, type GradientStops } from '../drawing/Gradient';
 import { RoundArtwork } from '../drawing/RoundArtwork';
@@ -12,8 +13,6 @@ import { SvgLayer } from '../drawing/SvgLayer';
 const ARTWORK_RADIUS = 57.5;
 const OUTLINE_RADIUS = 61.5;
 const BASS_SCALE_GAIN = 0.03;
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export function RingDeck({ size, track, motion }: DeckProps): ReactNode {
   const { accent, accentLight, accentSecondary } = useTheme();
