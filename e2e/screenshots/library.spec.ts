@@ -43,6 +43,20 @@ test('album with discs, scrolled and missing', async ({ app, page }) => {
   await app.saveScreenshot('album-missing');
 });
 
+test('library in a small landscape window', async ({ app, page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.launchApp();
+  await openSegment(app, page, 'favorites');
+  await app.saveScreenshot('library-favorites-empty-small-landscape');
+  await openSegment(app, page, 'songs');
+  await app.saveScreenshot('library-songs-small-landscape');
+  await page.getByRole('searchbox').fill('polka');
+  await app.saveScreenshot('library-no-results-small-landscape');
+  await app.getButton('Show all').click();
+  await openAlbum(app, page);
+  await app.saveScreenshot('album-small-landscape');
+});
+
 test('library sheets', async ({ app }) => {
   await app.launchApp();
   await addSamplePlaylists(app);

@@ -22,5 +22,5 @@ export function ButtonRow({ left, right, isLarge }: ButtonRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.md },
 });

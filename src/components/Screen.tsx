@@ -11,10 +11,15 @@ interface ScreenProps {
   children: ReactNode;
   /** Lets content, such as a cover image, extend under the status bar. */
   extendsUnderStatusBar?: boolean;
+  hasGlow?: boolean;
 }
 
 /** The container of every screen: the page glow, and the insets that the tab bar does not cover. */
-export function Screen({ children, extendsUnderStatusBar = false }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  extendsUnderStatusBar = false,
+  hasGlow = true,
+}: ScreenProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
@@ -27,7 +32,7 @@ export function Screen({ children, extendsUnderStatusBar = false }: ScreenProps)
   };
   return (
     <View style={[styles.fill, { backgroundColor: theme.background }]}>
-      <PageGlow theme={theme} />
+      {hasGlow && <PageGlow theme={theme} />}
       <View style={[styles.fill, margins]}>{children}</View>
     </View>
   );

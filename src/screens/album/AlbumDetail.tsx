@@ -11,10 +11,11 @@ import { TrackMenuSheet } from '../../components/track/TrackMenuSheet';
 import type { Album } from '../../domain/library/album';
 import type { TrackId } from '../../domain/track';
 import { useLibraryStore, usePlaybackStore } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
+
+/** The header's title reaches the top bar after this fraction of the header has scrolled away. */
+const TITLE_SCROLL_FRACTION = 0.45;
 
 export function AlbumDetail({ album }: { album: Album }): ReactNode {
-  const { background } = useTheme();
   const headerHeight = Math.round(useWindowDimensions().height / 2);
   const getTrack = useLibraryStore((state) => state.getTrack);
   const playTracks = usePlaybackStore((state) => state.playTracks);
@@ -25,12 +26,12 @@ export function AlbumDetail({ album }: { album: Album }): ReactNode {
   const hasMultipleDiscs = tracks[0]?.discNumber !== tracks.at(-1)?.discNumber;
 
   return (
-    <Screen extendsUnderStatusBar>
+    <Screen extendsUnderStatusBar hasGlow={false}>
       <View style={styles.bar}>
         <DetailBar
           title={album.title}
           scrollOffset={scrollOffset}
-          opaqueOffset={headerHeight * 0.45}
+          opaqueOffset={headerHeight * TITLE_SCROLL_FRACTION}
         />
       </View>
       <FlashList
@@ -48,8 +49,6 @@ export function AlbumDetail({ album }: { album: Album }): ReactNode {
         )}
         ListHeaderComponent={<AlbumHeader album={album} minHeight={headerHeight} />}
         showsVerticalScrollIndicator={false}
-        // Covers the page glow, because the header fades into the plain background.
-        style={{ backgroundColor: background }}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
       />
       <TrackMenuSheet trackId={menuTrackId} hidesAlbumOption onClose={() => setMenuTrackId(null)} />
