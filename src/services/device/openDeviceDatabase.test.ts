@@ -18,6 +18,11 @@ test('enables write-ahead logging', async () => {
   expect(connection.execSync).toHaveBeenCalledWith('PRAGMA journal_mode = WAL');
 });
 
+test('disables the fsync for each commit', async () => {
+  await openDeviceDatabase();
+  expect(connection.execSync).toHaveBeenCalledWith('PRAGMA synchronous = NORMAL');
+});
+
 test('resolves to the migrated database', async () => {
   const database = await openDeviceDatabase();
   expect(migrateDatabase).toHaveBeenCalledWith(database);
