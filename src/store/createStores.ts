@@ -64,7 +64,6 @@ export function createStores(services: Services, repo: Repo): Stores {
   const artwork = createArtworkStore(context, { library });
   const playlists = createPlaylistStore(context, { library });
   const lyrics = createLyricsStore(context, { library });
-  const scan = createScanStore(context, { lifecycle, library });
 
   const queue = createQueueStore(context, { library });
   const playback = createPlaybackStore(context, { queue, artwork });
@@ -87,6 +86,9 @@ export function createStores(services: Services, repo: Repo): Stores {
   const clips = createClipStore(context);
   const clipPreview = createClipPreviewStore(context, { lifecycle, playback, sleepTimer });
   const systemRingtone = createSystemRingtoneStore(context, { lifecycle });
+
+  // This is last so that a failed read above leaves no scan to overwrite the tracks after Retry.
+  const scan = createScanStore(context, { lifecycle, library });
 
   return {
     artwork,
