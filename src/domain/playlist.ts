@@ -89,9 +89,12 @@ export function diffItems(
   storedItems: readonly PlaylistItem[],
   items: readonly PlaylistItem[],
 ): { changedItems: PlaylistItem[]; removedItemIds: string[] } {
-  const storedPositions = new Map<string, number>();
-  for (const item of storedItems) storedPositions.set(item.id, item.position);
-  const changedItems = items.filter((item) => storedPositions.get(item.id) !== item.position);
-  for (const item of items) storedPositions.delete(item.id);
-  return { changedItems, removedItemIds: [...storedPositions.keys()] };
+  const storedItemsById = new Map<string, PlaylistItem>();
+  for (const item of storedItems) storedItemsById.set(item.id, item);
+  const changedItems = items.filter(({ id, position, trackId }) => {
+    const storedItem = storedItemsById.get(id);
+    return storedItem?.position !== position || storedItem.trackId !== trackId;
+  });
+  for (const item of items) storedItemsById.delete(item.id);
+  return { changedItems, removedItemIds: [...storedItemsById.keys()] };
 }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SettingsStore } from './settingsStore';
 import type { StoreContext } from './storeContext';
+import { type CopyIds, transferUserFields } from '../domain/library/copiedFiles';
 import { createTrack } from '../domain/library/createTrack';
 import { createLibraryIndex, type LibraryQueries } from '../domain/library/libraryIndex';
 import type { FileChange } from '../domain/library/scanDiff';
@@ -17,10 +18,14 @@ interface ScanActions {
   markUnavailable(trackIds: readonly TrackId[]): void;
   /** Merges the results of the two actions above into the lists and the albums. */
   refreshLists(): void;
+  /** Moves the favorite, lyrics, playlist items and queue entries of each track to its copy. */
+  mergeIntoCopies(copyIds: CopyIds): void;
   deleteTracks(trackIds: readonly TrackId[]): void;
 }
 
 interface LibraryState extends LibraryQueries, ScanActions {
+  /** The argument of the latest `mergeIntoCopies` call. */
+  copyIds: CopyIds;
   /** The tracks of the latest deletion. */
   deletedTrackIds: readonly TrackId[];
   /** The previous versions of the tracks that a scan last changed or deleted. */
@@ -45,6 +50,7 @@ export function createLibraryStore(
 
   const store: LibraryStore = createStore((set) => ({
     ...index.queries,
+    copyIds: new Map(),
     deletedTrackIds: [],
     replacedTracks: [],
     toggleFavorite: (trackId) => editTrack(trackId, { isFavorite: !getTrack(trackId)?.isFavorite }),
@@ -56,6 +62,13 @@ export function createLibraryStore(
     refreshLists() {
       index.refreshLists();
       notifySubscribers();
+    },
+    mergeIntoCopies(copyIds) {
+      for (const idPair of copyIds) {
+        const [original, copy] = idPair.map(getTrack);
+        if (original && copy) saveScannedTracks(transferUserFields(original, copy));
+      }
+      set({ copyIds });
     },
     deleteTracks(trackIds) {
       const tracks = getTracks(trackIds);

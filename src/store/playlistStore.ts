@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LibraryStore } from './libraryStore';
 import { createPlaylistWriter } from './playlistWriter';
 import type { StoreContext } from './storeContext';
+import { redirectToCopies } from '../domain/library/copiedFiles';
 import { createPlaylistIndex } from '../domain/library/playlistIndex';
 import { type NameError, validateName } from '../domain/name';
 import {
@@ -92,6 +93,10 @@ export function createPlaylistStore(
 
   function replacePlaylists(removedPlaylists: Playlist[], addedPlaylists: Playlist[]): void {
     index.replaceItems(removedPlaylists, addedPlaylists);
+    publishPlaylists();
+  }
+
+  function publishPlaylists(): void {
     store.setState({ playlists: index.getItems() });
     savePlaylists(index.getItems());
   }
@@ -110,17 +115,23 @@ export function createPlaylistStore(
     if (items !== playlist.items) updatePlaylist(playlist, { items });
   }
 
-  library.subscribe((state, previous) => {
-    if (state.deletedTrackIds === previous.deletedTrackIds) return;
+  /** Applies a library change, which leaves `updatedAt` as it is. */
+  function editAllPlaylists(edit: (items: Playlist['items']) => Playlist['items']): void {
+    for (const playlist of index.getItems()) {
+      const items = edit(playlist.items);
+      if (items !== playlist.items) index.replaceItems([playlist], [{ ...playlist, items }]);
+    }
+    publishPlaylists();
+  }
+
+  function removeDeletedTracks(items: Playlist['items']): Playlist['items'] {
     const hasTrack = (item: PlaylistItem): boolean => isInLibrary(item.trackId);
-    const affectedPlaylists = index.getItems().filter(({ items }) => !items.every(hasTrack));
-    replacePlaylists(
-      affectedPlaylists,
-      affectedPlaylists.map((playlist) => ({
-        ...playlist,
-        items: playlist.items.filter(hasTrack),
-      })),
-    );
+    return items.every(hasTrack) ? items : items.filter(hasTrack);
+  }
+
+  library.subscribe(({ copyIds, deletedTrackIds }, previous) => {
+    if (copyIds !== previous.copyIds) editAllPlaylists((items) => redirectToCopies(items, copyIds));
+    if (deletedTrackIds !== previous.deletedTrackIds) editAllPlaylists(removeDeletedTracks);
   });
   return store;
 }

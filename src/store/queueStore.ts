@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LibraryStore } from './libraryStore';
 import type { StoreContext } from './storeContext';
+import { type CopyIds, redirectToCopies } from '../domain/library/copiedFiles';
 import { NEXT_REPEAT_MODE, type RepeatMode } from '../domain/playback';
 import {
   appendTracks,
@@ -83,7 +84,16 @@ export function createQueueStore(
     return removeEntries(queue, ({ trackId }) => !getTrack(trackId));
   }
 
+  function redirectEntries(copyIds: CopyIds): void {
+    const { queue } = store.getState();
+    const entries = redirectToCopies(queue.entries, copyIds);
+    const shuffledEntries =
+      queue.shuffledEntries && redirectToCopies(queue.shuffledEntries, copyIds);
+    store.setState({ queue: { ...queue, entries, shuffledEntries } });
+  }
+
   library.subscribe((state, previous) => {
+    if (state.copyIds !== previous.copyIds) redirectEntries(state.copyIds);
     if (state.deletedTrackIds === previous.deletedTrackIds) return;
     store.setState(({ queue }) => ({ queue: removeDeletedTracks(queue) }));
   });

@@ -5,6 +5,7 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import bundledMigrations from '../database/migrations/migrations';
 
 const LRC_PATH = 'lyrics/delta.lrc';
+const DELTA_COPY_PATH = `${INTERNAL_VOLUME_PATH}/Copy/d.mp3`;
 const USER_DATA = {
   playlistTitles: ['Delta', 'Alpha', 'Delta', 'Charlie'],
   favoriteTitles: ['Alpha', 'Delta'],
@@ -44,6 +45,13 @@ async function expectUserData(expectedData) {
 function reindexAsset(index, fields) {
   const { title, path, durationMs } = mediaLibrary.assets[index];
   mediaLibrary.assets[index] = createAsset({ title, path, durationMs, ...fields });
+}
+
+async function copyThenDeleteDelta() {
+  mediaLibrary.assets.push(createAsset({ title: 'Delta', path: DELTA_COPY_PATH }));
+  await rescan();
+  mediaLibrary.assets.splice(3, 1);
+  await rescan();
 }
 
 beforeEach(async () => {
@@ -144,6 +152,27 @@ describe('playlists, favorites and attached lyrics survive', () => {
     await expectUserData(USER_DATA);
   });
 
+  test('a file that is copied, scanned and then deleted', async () => {
+    await copyThenDeleteDelta();
+    await expectUserData(USER_DATA);
+  });
+
+  test('a moved file that is listed before its duration is known', async () => {
+    const { durationMs } = mediaLibrary.assets[3];
+    reindexAsset(3, { path: DELTA_COPY_PATH, durationMs: 0 });
+    await rescan();
+    mediaLibrary.assets[3].durationMs = durationMs;
+    await rescan();
+    await expectUserData(USER_DATA);
+  });
+
+  test('another file with the same name and an unknown duration', async () => {
+    mediaLibrary.isSdCardMounted = false;
+    mediaLibrary.assets.push(createAsset({ title: 'Echo', path: DELTA_COPY_PATH, durationMs: 0 }));
+    await rescan();
+    await expectUserData(USER_DATA);
+  });
+
   test('two scans at once', async () => {
     mediaLibrary.assets.push(createAsset({ title: 'Echo' }));
     await Promise.all([rescan(), rescan()]);
@@ -187,6 +216,16 @@ describe('playlists, favorites and attached lyrics survive', () => {
     await expectUserData(USER_DATA);
   });
 });
+
+test.each([false, true])(
+  'with shuffle %s, the queue follows a file to its copy',
+  async (shuffle) => {
+    app.stores.queue.getState().replaceQueue(app.trackIds, { startIndex: 3, shuffle });
+    await copyThenDeleteDelta();
+    const { stores } = await app.restartApp();
+    expect(stores.queue.getState().getCurrentTrack().path).toBe(DELTA_COPY_PATH);
+  },
+);
 
 describe('a deleted file', () => {
   beforeEach(() => {

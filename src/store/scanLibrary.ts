@@ -1,8 +1,9 @@
 import type { LibraryStore } from './libraryStore';
 import type { TimeSlicer } from './timeSlicer';
+import { planDeletion } from '../domain/library/copiedFiles';
 import { isOnVolume } from '../domain/library/path';
 import { createScanDiff } from '../domain/library/scanDiff';
-import type { Track, TrackId } from '../domain/track';
+import type { Track } from '../domain/track';
 import type { MediaLibrary } from '../services/mediaLibrary';
 
 export interface ScanProgress {
@@ -21,14 +22,19 @@ interface ScanOptions {
 /** Brings the library up to date with the media store. Deletion is last, after a full listing. */
 export async function scanLibrary(options: ScanOptions): Promise<void> {
   const { mediaLibrary, library, timeSlicer } = options;
-  const { markUnavailable, deleteTracks, refreshLists } = library.getState();
+  const { getAllTracks, markUnavailable, mergeIntoCopies, deleteTracks, refreshLists } =
+    library.getState();
   try {
     const unlistedTracks = await importAssets(options);
-    const deletedIds = await findDeletedTrackIds(mediaLibrary, unlistedTracks);
+    const missingTracks = await findMissingTracks(mediaLibrary, unlistedTracks);
+    const { deletedIds, copyIds } = await timeSlicer.runStep(() =>
+      planDeletion(missingTracks, getAllTracks()),
+    );
     const unavailableIds = unlistedTracks
       .filter((track) => track.isAvailable && !deletedIds.has(track.id))
       .map((track) => track.id);
     await timeSlicer.processInBatches(unavailableIds, markUnavailable);
+    if (copyIds.size > 0) await timeSlicer.runStep(() => mergeIntoCopies(copyIds));
     // One step, because the queue and each playlist are filtered and saved after a deletion.
     if (deletedIds.size > 0) await timeSlicer.runStep(() => deleteTracks([...deletedIds]));
   } finally {
@@ -62,11 +68,11 @@ async function importAssets(options: ScanOptions): Promise<Track[]> {
   return unlistedTracks;
 }
 
-/** A file counts as deleted when it is absent from a mounted volume that the app may read. */
-async function findDeletedTrackIds(
+/** Returns the tracks whose files are absent from a mounted volume that the app may read. */
+async function findMissingTracks(
   mediaLibrary: MediaLibrary,
   unlistedTracks: readonly Track[],
-): Promise<Set<TrackId>> {
+): Promise<Track[]> {
   async function filterMountedPaths(paths: string[]): Promise<string[]> {
     const volumePaths = await mediaLibrary.getMountedVolumePaths();
     return paths.filter((path) => isOnVolume(path, volumePaths));
@@ -78,5 +84,5 @@ async function findDeletedTrackIds(
   const deletedPaths = new Set(await filterMountedPaths(missingPaths));
   const permission = await mediaLibrary.getPermission();
   if (permission !== 'granted') throw new Error(`Permission became ${permission} during the scan.`);
-  return new Set(unlistedTracks.filter(({ path }) => deletedPaths.has(path)).map(({ id }) => id));
+  return unlistedTracks.filter(({ path }) => deletedPaths.has(path));
 }

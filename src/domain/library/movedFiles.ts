@@ -12,11 +12,6 @@ const MATCH_KEYS: ((file: AudioFile) => string)[] = [
   ({ mediaStoreId, modifiedAt }) => `${mediaStoreId}/${modifiedAt}`,
 ];
 
-/** The media store can list a copied file before it has read the file's contents. */
-export function isDurationUnknown(file: AudioFile): boolean {
-  return file.durationMs === 0;
-}
-
 interface MoveMatches {
   trackIdsByFile: Map<AudioFile, TrackId>;
   remainingTracks: Track[];
@@ -30,8 +25,8 @@ export function matchMovedFiles(
   const trackIdsByFile = new Map<AudioFile, TrackId>();
   const remainingTracks = new Set(tracks);
 
-  function matchByKey(candidates: readonly AudioFile[], getKey: (file: AudioFile) => string): void {
-    const remainingFiles = candidates.filter((file) => !trackIdsByFile.has(file));
+  function matchByKey(getKey: (file: AudioFile) => string): void {
+    const remainingFiles = files.filter((file) => !trackIdsByFile.has(file));
     if (remainingFiles.length === 0 || remainingTracks.size === 0) return;
     const tracksByKey = groupItems([...remainingTracks], getKey);
     for (const file of remainingFiles) {
@@ -42,8 +37,6 @@ export function matchMovedFiles(
     }
   }
 
-  for (const getKey of MATCH_KEYS)
-    matchByKey(files, (file) => `${file.durationMs}/${getKey(file)}`);
-  matchByKey(files.filter(isDurationUnknown), ({ path }) => getBaseName(path));
+  for (const getKey of MATCH_KEYS) matchByKey((file) => `${file.durationMs}/${getKey(file)}`);
   return { trackIdsByFile, remainingTracks: [...remainingTracks] };
 }

@@ -1,5 +1,5 @@
 import { type MediaAsset, parseAsset } from './mediaAsset';
-import { isDurationUnknown, matchMovedFiles } from './movedFiles';
+import { matchMovedFiles } from './movedFiles';
 import type { AudioFile, Track, TrackId } from '../track';
 
 const COMPARED_FIELDS = [
@@ -40,6 +40,8 @@ export function createScanDiff(): ScanDiff {
   const storedDurationsMs = new Set<number>();
   const listedPaths = new Set<string>();
   const deferredFiles: AudioFile[] = [];
+  /** These can continue a stored track, but never become a new one. */
+  const systemSoundFiles = new Set<AudioFile>();
 
   function compareAsset(asset: MediaAsset): FileChange | null {
     const file = parseAsset(asset);
@@ -51,13 +53,15 @@ export function createScanDiff(): ScanDiff {
       unmatchedTracksByPath.delete(file.path);
       return isUpToDate(track, file) ? null : { trackId: track.id, file };
     }
-    // This follows the path match so that a track stays when another app flags it as a ringtone.
-    if (asset.isSystemSound) return null;
-    const isMovePossible = storedDurationsMs.has(file.durationMs) || isDurationUnknown(file);
-    if (!isMovePossible) return { trackId: null, file };
+    if (asset.isSystemSound) systemSoundFiles.add(file);
+    if (!storedDurationsMs.has(file.durationMs)) return { trackId: null, file };
     // Only the complete listing shows whether this file is a moved track or a new one.
     deferredFiles.push(file);
     return null;
+  }
+
+  function isAccepted(change: FileChange | null): change is FileChange {
+    return change !== null && (change.trackId !== null || !systemSoundFiles.has(change.file));
   }
 
   return {
@@ -67,12 +71,14 @@ export function createScanDiff(): ScanDiff {
         storedDurationsMs.add(track.durationMs);
       }
     },
-    compareAssets: (assets) => assets.map(compareAsset).filter((change) => change !== null),
+    compareAssets: (assets) => assets.map(compareAsset).filter(isAccepted),
     completeListing() {
       const unmatchedTracks = [...unmatchedTracksByPath.values()];
       const { trackIdsByFile, remainingTracks } = matchMovedFiles(deferredFiles, unmatchedTracks);
       return {
-        changes: deferredFiles.map((file) => ({ trackId: trackIdsByFile.get(file) ?? null, file })),
+        changes: deferredFiles
+          .map((file) => ({ trackId: trackIdsByFile.get(file) ?? null, file }))
+          .filter(isAccepted),
         unlistedTracks: remainingTracks,
       };
     },
