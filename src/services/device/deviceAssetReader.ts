@@ -2,23 +2,35 @@ import { type Asset, getAssetsAsync, type PagedInfo } from 'expo-media-library/l
 
 import MediaFilesModule, { type TagRow } from '../../../modules/ampdeck-audio/src/MediaFilesModule';
 import type { MediaAsset } from '../../domain/library/mediaAsset';
+import { getBaseName, getDirectory } from '../../domain/library/path';
 import { type AssetReader, FIRST_PAGE_SIZE, PAGE_SIZE } from '../mediaLibrary';
 
 const DISC_MULTIPLIER = 1000;
+/** The root of a volume, or one of Android's standard directories in it. */
+const STANDARD_DIRECTORY =
+  /^\/storage\/(emulated\/)?[^/]+(\/(Audiobooks|Documents|Download|Music|Podcasts|Recordings))?$/i;
 
 function parseTag(tag: string | null): string | null {
   return tag === '<unknown>' ? null : tag;
 }
 
+/** For a file without an album tag, the media store reports the name of its directory. */
+function parseAlbum(album: string | null, directory: string): string | null {
+  return album === getBaseName(directory) && STANDARD_DIRECTORY.test(directory)
+    ? null
+    : parseTag(album);
+}
+
 function createMediaAsset(asset: Asset, tags: TagRow): MediaAsset {
+  // `asset.uri` is this prefix and an unescaped path, so it must not be parsed or decoded.
+  const path = asset.uri.slice('file://'.length);
   return {
     mediaStoreId: asset.id,
     uri: `content://media/external/audio/media/${asset.id}`,
-    // `asset.uri` is this prefix and an unescaped path, so it must not be parsed or decoded.
-    path: asset.uri.slice('file://'.length),
+    path,
     title: parseTag(tags.title),
     artist: parseTag(tags.artist),
-    album: parseTag(tags.album),
+    album: parseAlbum(tags.album, getDirectory(path)),
     albumArtist: parseTag(tags.albumArtist),
     discNumber: Math.floor(tags.discAndTrack / DISC_MULTIPLIER) || null,
     trackNumber: tags.discAndTrack % DISC_MULTIPLIER || null,

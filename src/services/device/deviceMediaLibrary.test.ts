@@ -64,6 +64,17 @@ describe('asset fields', () => {
     ['converts the duration to whole milliseconds', { duration: 1.005 }, { durationMs: 1005 }],
     ['converts the date added to milliseconds', { addedAtSeconds: 7 }, { addedAt: 7000 }],
     ['maps <unknown> to null', { artist: '<unknown>' }, { artist: null }],
+    ['maps a standard directory name as album to null', { album: 'Music' }, { album: null }],
+    [
+      'maps a volume name as album to null',
+      { album: '1A2B-3C4D', uri: 'file:///storage/1A2B-3C4D/1.mp3' },
+      { album: null },
+    ],
+    [
+      'keeps an album that has its own directory',
+      { album: 'Music', uri: 'file:///storage/emulated/0/Music/Artist/Music/1.mp3' },
+      { album: 'Music' },
+    ],
     ['splits disc and track number', { discAndTrack: 2013 }, { discNumber: 2, trackNumber: 13 }],
     ['maps zero numbers to null', { discAndTrack: 0 }, { discNumber: null, trackNumber: null }],
     [
@@ -126,6 +137,7 @@ describe('getChangeToken', () => {
     ['a removed row', [createRow(1), createRow(3)]],
     ['a replaced row', [createRow(1), createRow(3), createRow(4)]],
     ['a modified row', [createRow(1), createRow(2, { modificationTime: 2000 }), createRow(3)]],
+    ['a late duration', [createRow(1), createRow(2), createRow(3, { duration: 1 })]],
   ])('changes with %s', async (_title, changedRows) => {
     rows = createRows(1, 3);
     const previousToken = await deviceMediaLibrary.getChangeToken();

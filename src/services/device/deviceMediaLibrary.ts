@@ -12,11 +12,11 @@ import type { MediaLibrary } from '../mediaLibrary';
 const THUMBNAIL_SIZE_PX = 256;
 const IS_WRITE_ONLY = false;
 
-/** Returns the asset count, and the id and modification time of the last asset by `sortKey`. */
+/** Returns the asset count, and the id, modification time and duration of the last asset. */
 async function describeLastAsset(sortKey: SortByKey): Promise<string> {
   const page = await getAssetsAsync({ mediaType: 'audio', sortBy: [[sortKey, false]], first: 1 });
   const [asset] = page.assets;
-  return [page.totalCount, asset?.id, asset?.modificationTime].join();
+  return [page.totalCount, asset?.id, asset?.modificationTime, asset?.duration].join();
 }
 
 export const deviceMediaLibrary: MediaLibrary = {
