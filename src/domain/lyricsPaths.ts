@@ -1,3 +1,4 @@
+import { getFileUri } from './library/path';
 import type { Track } from './track';
 
 /** Returns the path of the attached copy, relative to the document directory. */
@@ -7,6 +8,5 @@ export function getAttachedLrcPath({ id, lrcPath }: Track): string {
 
 /** Returns the file:// URI of the .lrc file with the same directory and name as `audioPath`. */
 export function getSidecarLrcUri(audioPath: string): string {
-  const lrcPath = `${audioPath.replace(/\.[^./]*$/, '')}.lrc`;
-  return `file://${lrcPath.split('/').map(encodeURIComponent).join('/')}`;
+  return getFileUri(`${audioPath.replace(/\.[^./]*$/, '')}.lrc`);
 }

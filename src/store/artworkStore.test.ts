@@ -109,3 +109,27 @@ describe('when 1,000 rows scroll past', () => {
     expect(await artwork.loadArtwork(app.trackIds[500])).not.toBeNull();
   });
 });
+
+describe('while 1,000 rows scroll past, the playing track', () => {
+  const scrollList = () => Promise.all(app.trackIds.map((id) => artwork.loadArtwork(id)));
+  const playTrack = (startIndex) =>
+    app.stores.playback.getState().playTracks(app.trackIds, { startIndex });
+
+  beforeEach(() => launchApp(Array.from({ length: 1000 }, () => createAsset())));
+  afterEach(() => app.stores.playback.getState().stop());
+
+  test('is not discarded', async () => {
+    mediaLibrary.artworkByPath.set(mediaLibrary.assets[500].path, ARTWORK_BYTES);
+    app.trackIds.slice(0, 10).forEach((id) => artwork.loadArtwork(id));
+    playTrack(500);
+    await scrollList();
+    expect(app.services.audioEngine.calls.map(({ method }) => method)).toContain('setArtwork');
+  });
+
+  test('starts next when its row is already waiting', async () => {
+    const scrollPromise = scrollList();
+    playTrack(900);
+    await scrollPromise;
+    expect(mediaLibrary.thumbnailRequests[3]).toBe(mediaLibrary.assets[900].uri);
+  });
+});

@@ -13,6 +13,8 @@ interface ArtworkState {
   getArtworkUri(trackId: TrackId): string | null;
   /** Resolves to the thumbnail's URI, or to null when there is none. Never rejects. */
   loadArtwork(trackId: TrackId): Promise<string | null>;
+  /** Requests for this track start first and are never discarded, until another track is set. */
+  setPriorityTrack(trackId: TrackId): void;
 }
 
 export type ArtworkStore = StoreApi<ArtworkState>;
@@ -26,6 +28,7 @@ export function createArtworkStore(
   const { runTask } = createTaskStack(THUMBNAIL_LIMITS);
   const urisByTrackId = new Map<TrackId, string | null>();
   const requestsByPath = new Map<string, Promise<unknown>>();
+  let priorityTrackId: TrackId | undefined;
 
   const store: ArtworkStore = createStore((_set, get) => ({
     getArtworkUri: (trackId) => urisByTrackId.get(trackId) ?? null,
@@ -33,6 +36,9 @@ export function createArtworkStore(
       const track = getTrack(trackId);
       if (track && !urisByTrackId.has(trackId)) await requestThumbnail(track);
       return get().getArtworkUri(trackId);
+    },
+    setPriorityTrack(trackId) {
+      priorityTrackId = trackId;
     },
   }));
 
@@ -58,8 +64,10 @@ export function createArtworkStore(
   }
 
   async function loadThumbnail(track: Track): Promise<void> {
+    const hasPriority = (): boolean => track.id === priorityTrackId;
     const sizeBytes =
-      fileStore.getSize(getThumbnailUri(track)) ?? (await runTask(() => writeThumbnail(track)));
+      fileStore.getSize(getThumbnailUri(track)) ??
+      (await runTask(() => writeThumbnail(track), hasPriority));
     if (!isThumbnailCurrent(track)) {
       fileStore.deleteFile(getThumbnailUri(track));
       await store.getState().loadArtwork(track.id);

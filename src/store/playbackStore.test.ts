@@ -11,6 +11,13 @@ test('playTracks plays the track at the start index', async () => {
   });
 });
 
+test('an unavailable track is loaded by its path, not by its outdated media store id', async () => {
+  const { engine, services, stores, playTracks, trackIds } = await createPlaybackApp();
+  stores.library.getState().markUnavailable([trackIds[0]]);
+  playTracks(trackIds);
+  expect(engine.source.uri).toBe(`file://${services.mediaLibrary.assets[0].path}`);
+});
+
 test('the notification receives the artwork of the loaded track', async () => {
   const { engine, services, playTracks, trackIds } = await createPlaybackApp();
   services.mediaLibrary.artworkByPath.set(services.mediaLibrary.assets[0].path, Uint8Array.of(1));

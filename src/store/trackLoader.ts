@@ -1,10 +1,13 @@
 import type { ArtworkStore } from './artworkStore';
+import { getFileUri } from '../domain/library/path';
 import type { Track } from '../domain/track';
 import { formatArtist } from '../i18n/format';
 import type { AudioEngine, AudioSource } from '../services/audioEngine';
 
 export function createAudioSource(track: Track): AudioSource {
-  const { uri, title, durationMs } = track;
+  const { title, durationMs } = track;
+  // The media store id in an unavailable track's URI may now name another file.
+  const uri = track.isAvailable ? track.uri : getFileUri(track.path);
   return { uri, title, durationMs, artist: formatArtist(track) };
 }
 
@@ -20,6 +23,7 @@ export function createTrackLoader(audioEngine: AudioEngine, artwork: ArtworkStor
   let loadedTrack: Track | null = null;
 
   async function loadArtwork(track: Track): Promise<void> {
+    artwork.getState().setPriorityTrack(track.id);
     const artworkUri = await artwork.getState().loadArtwork(track.id);
     if (artworkUri && loadedTrack === track) audioEngine.setArtwork(artworkUri);
   }

@@ -10,6 +10,10 @@ export function getDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
+export function getFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
 /** Returns the disc number in the last segment of `directory`, or null when it has none. */
 export function parseDiscNumber(directory: string): number | null {
   const match = DISC_SUFFIX.exec(directory);
