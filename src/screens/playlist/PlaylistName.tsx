@@ -25,7 +25,7 @@ export function PlaylistName({ playlist, isCentered }: PlaylistNameProps): React
         variant="display"
         role="heading"
         isCentered={isCentered}
-        numberOfLines={isCentered ? 2 : 1}
+        numberOfLines={isCentered ? undefined : 1}
         style={styles.name}
       >
         {playlist.name}
