@@ -15,7 +15,7 @@ import {
 import { type Direction, getCurrentEntry } from '../domain/queue';
 import type { TrackId } from '../domain/track';
 
-interface PlaybackState {
+export interface PlaybackState {
   /** Stays 'playing' during a call or an alarm, after which the engine resumes by itself. */
   status: PlaybackStatus;
   /** Changes twice a second, so components read it through the position hooks. */

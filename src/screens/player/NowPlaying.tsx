@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FadeInView } from './FadeInView';
 import { LyricsTrackCard } from './lyrics/LyricsTrackCard';
@@ -14,11 +14,12 @@ import { clamp } from '../../domain/math';
 import type { Track } from '../../domain/track';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import type { Size } from '../../hooks/useLayoutSize';
 import { sizes, spacing } from '../../theme/tokens';
 
 const MIN_CONTROL_PANE_WIDTH = 300;
 
-function getDeckSize({ width, height }: LayoutRectangle): number {
+function getDeckSize({ width, height }: Size): number {
   const availableSize = Math.min(width - 2 * spacing.gutter, height - DECK_PAGER_FOOTER_HEIGHT);
   return clamp(Math.floor(availableSize), sizes.touchTarget, sizes.maxContentWidth);
 }
