@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { runCommand } from './commandError';
 import { parseRenderArgs } from './render/parseRenderArgs';
 import { renderWavFile } from './render/renderWavFile';
-import { computeEffectParameters } from '../src/domain/effectParameters';
+import { computeEffectParameters } from '../src/domain/sound/effectParameters';
 
 runCommand(async () => {
   const { inputPath, outputPath, settings } = parseRenderArgs(process.argv.slice(2));

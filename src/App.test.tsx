@@ -3,8 +3,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from './App';
 import { createStartupStore } from './store/startupStore';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { createTestApp } from '../test/createTestApp';
-import { advanceTime, pressControl, renderApp } from '../test/renderApp';
+import { createTestApp } from '../test/helpers/createTestApp';
+import { advanceTime, pressControl, renderApp } from '../test/helpers/renderApp';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());

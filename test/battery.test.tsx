@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from './renderApp';
-import { renderLyrics, renderPlayer } from './renderPlayer';
-import { countRenders } from './renderRecorder';
+import { advanceTime, pressControl } from './helpers/renderApp';
+import { renderLyrics, renderPlayer } from './helpers/renderPlayer';
+import { countRenders } from './helpers/renderRecorder';
 
 // Loads the recorder before the renderer.
 jest.mock('react-test-renderer', () => {
-  jest.requireActual('./renderRecorder');
+  jest.requireActual('./helpers/renderRecorder');
   return jest.requireActual('react-test-renderer');
 });
 jest.useFakeTimers();

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { createSoundApp } from './createSoundApp';
-import { BLUETOOTH_DEVICE, HEARING_AID, SPEAKER, WIRED_HEADSET } from './outputDevices';
-import { computePeakResponseDb } from '../src/domain/effectParameters';
+import { createSoundApp } from './helpers/createSoundApp';
+import { BLUETOOTH_DEVICE, HEARING_AID, SPEAKER, WIRED_HEADSET } from './helpers/outputDevices';
 import { convertDbToGain } from '../src/domain/math';
-import { OUTPUT_ROUTES } from '../src/domain/output';
+import { computePeakResponseDb } from '../src/domain/sound/effectParameters';
+import { OUTPUT_ROUTES } from '../src/domain/sound/output';
 
 jest.useFakeTimers();
 jest.spyOn(console, 'warn').mockImplementation();

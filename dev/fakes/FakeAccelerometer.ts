@@ -1,4 +1,4 @@
-import type { AccelerationSample } from '../../src/domain/shake';
+import type { AccelerationSample } from '../../src/domain/party/shake';
 import type { Accelerometer } from '../../src/services/accelerometer';
 import { createEmitter } from '../../src/services/emitter';
 

@@ -1,7 +1,7 @@
 import { FakeAudioEngine } from './FakeAudioEngine';
-import { BAND_FREQUENCIES_HZ } from '../../src/domain/equalizer';
 import { clamp, convertDbToGain, convertGainToDb } from '../../src/domain/math';
-import { SPECTRUM_BAND_COUNT } from '../../src/domain/spectrum';
+import { BAND_FREQUENCIES_HZ } from '../../src/domain/sound/equalizer';
+import { SPECTRUM_BAND_COUNT } from '../../src/domain/sound/spectrum';
 import type { AudioEngine } from '../../src/services/audioEngine';
 import { synthesizeLoop } from '../samples/synthesizeLoop';
 

@@ -1,7 +1,7 @@
-import type { EffectParameters } from '../../src/domain/effectParameters';
-import type { FilterParameters } from '../../src/domain/filter';
-import type { OutputDevice } from '../../src/domain/output';
-import type { SpectrumFrame } from '../../src/domain/spectrum';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
+import type { FilterParameters } from '../../src/domain/sound/filter';
+import type { OutputDevice } from '../../src/domain/sound/output';
+import type { SpectrumFrame } from '../../src/domain/sound/spectrum';
 import {
   type AudioEngine,
   type AudioSource,

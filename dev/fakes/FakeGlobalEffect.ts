@@ -1,4 +1,4 @@
-import type { EffectParameters } from '../../src/domain/effectParameters';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
 import { createEmitter } from '../../src/services/emitter';
 import type {
   GlobalEffect,

@@ -1,4 +1,4 @@
-import type { SystemLevels, SystemStream } from '../../src/domain/systemLevels';
+import type { SystemLevels, SystemStream } from '../../src/domain/sound/systemLevels';
 import { createEmitter } from '../../src/services/emitter';
 import type { SystemAudio } from '../../src/services/systemAudio';
 

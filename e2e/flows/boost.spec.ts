@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getDialPoint, RING_RADIUS } from '../../src/domain/dial';
+import { getDialPoint, RING_RADIUS } from '../../src/domain/sound/dial';
 import { expect, test } from '../fixtures';
 
 const DRAG_STEP_PERCENT = 5;

@@ -1,5 +1,5 @@
 import { captureVariants } from './variants';
-import type { OutputDevice } from '../../src/domain/output';
+import type { OutputDevice } from '../../src/domain/sound/output';
 import { test } from '../fixtures';
 import type { PreviewApp } from '../PreviewApp';
 

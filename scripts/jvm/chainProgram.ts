@@ -1,6 +1,6 @@
 import { compileDsp, compileKotlin } from './compileKotlin';
 import type { JavaProgram } from './java';
-import type { EffectParameters } from '../../src/domain/effectParameters';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
 
 /** Describes interleaved, little-endian, 16-bit PCM. */
 export interface PcmFormat {

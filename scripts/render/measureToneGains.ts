@@ -1,8 +1,8 @@
 import { renderSamples } from './renderSamples';
-import type { EffectParameters } from '../../src/domain/effectParameters';
-import { BAND_FREQUENCIES_HZ } from '../../src/domain/equalizer';
 import { convertGainToDb } from '../../src/domain/math';
-import { BUILT_IN_PRESETS } from '../../src/domain/presets';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
+import { BAND_FREQUENCIES_HZ } from '../../src/domain/sound/equalizer';
+import { BUILT_IN_PRESETS } from '../../src/domain/sound/presets';
 
 /** -30 dBFS, so that no tone reaches the limiter. */
 const TONE_AMPLITUDE = 1024;

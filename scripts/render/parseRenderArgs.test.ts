@@ -1,5 +1,5 @@
 import { parseRenderArgs } from './parseRenderArgs';
-import { FLAT_EQUALIZER } from '../../src/domain/equalizer';
+import { FLAT_EQUALIZER } from '../../src/domain/sound/equalizer';
 
 function parseSettings(...options) {
   return parseRenderArgs(['in.wav', 'out.wav', ...options]).settings;

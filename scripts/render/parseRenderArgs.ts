@@ -1,10 +1,14 @@
 import { parseArgs } from 'node:util';
 
-import type { EffectSettings } from '../../src/domain/effectParameters';
-import { BAND_FREQUENCIES_HZ, BAND_GAIN_RANGE, STRENGTH_RANGE } from '../../src/domain/equalizer';
-import { BOOST_RANGE } from '../../src/domain/gain';
 import type { NumberRange } from '../../src/domain/math';
 import { HEARING_LIMIT_RANGE } from '../../src/domain/settings';
+import type { EffectSettings } from '../../src/domain/sound/effectParameters';
+import {
+  BAND_FREQUENCIES_HZ,
+  BAND_GAIN_RANGE,
+  STRENGTH_RANGE,
+} from '../../src/domain/sound/equalizer';
+import { BOOST_RANGE } from '../../src/domain/sound/gain';
 import { CommandError } from '../commandError';
 
 const USAGE =

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-import type { EffectParameters } from '../../src/domain/effectParameters';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
 import { CommandError } from '../commandError';
 import { createChainProgram, type PcmFormat } from '../jvm/chainProgram';
 import { getJavaArgs } from '../jvm/java';

@@ -2,7 +2,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { arrayBuffer } from 'node:stream/consumers';
 
 import { renderPcm } from './renderPcm';
-import type { EffectParameters } from '../../src/domain/effectParameters';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
 import type { PcmFormat } from '../jvm/chainProgram';
 
 /** Renders interleaved samples in memory, for tests and benchmarks. */

@@ -15,7 +15,7 @@ import { addAbortSignal, Readable } from 'node:stream';
 
 import { renderPcm } from './renderPcm';
 import { createWavHeader, readWavLayout, type WavLayout } from './wav';
-import type { EffectParameters } from '../../src/domain/effectParameters';
+import type { EffectParameters } from '../../src/domain/sound/effectParameters';
 import { CommandError } from '../commandError';
 
 function validatePaths(inputPath: string, outputPath: string): void {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createWavHeader, readWavLayout } from './wav';
-import { createChunk, createFormatChunk, createWavFile } from '../../test/wavFiles';
+import { createChunk, createFormatChunk, createWavFile } from '../../test/helpers/wavFiles';
 import { CommandError } from '../commandError';
 
 const SAMPLES = Buffer.from('three frames');

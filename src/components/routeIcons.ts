@@ -1,5 +1,5 @@
 import type { IconName } from './Icon';
-import type { OutputRoute } from '../domain/output';
+import type { OutputRoute } from '../domain/sound/output';
 
 export const ROUTE_ICONS: Record<OutputRoute, IconName> = {
   speaker: 'phone-portrait-outline',

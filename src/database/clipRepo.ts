@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { ringtoneClips } from './schema/ringtone';
-import type { RingtoneClip } from '../domain/clip';
+import type { RingtoneClip } from '../domain/ringtone/clip';
 
 export interface ClipRepo {
   /** Returns the newest clip first. */

@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { prepareUpsert } from './prepareUpsert';
 import { partyConfig } from './schema/party';
 import { SINGLE_ROW_ID } from './singleRow';
-import { DEFAULT_PARTY_CONFIG, type PartyConfig } from '../domain/party';
+import { DEFAULT_PARTY_CONFIG, type PartyConfig } from '../domain/party/party';
 
 export interface PartyRepo {
   loadConfig(): PartyConfig;

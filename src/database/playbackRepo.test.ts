@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createPlaybackRepo } from './playbackRepo';
 import { FakeDatabaseFile } from '../../dev/fakes/FakeDatabaseFile';
-import { EMPTY_QUEUE } from '../domain/queue';
+import { EMPTY_QUEUE } from '../domain/player/queue';
 
 const entriesArbitrary = fc.array(fc.record({ id: fc.maxSafeNat(), trackId: fc.maxSafeNat() }));
 

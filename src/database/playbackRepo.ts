@@ -2,8 +2,8 @@ import type { Database } from './database';
 import { prepareUpsert } from './prepareUpsert';
 import { playbackQueue, playbackState } from './schema/playback';
 import { SINGLE_ROW_ID } from './singleRow';
-import type { RepeatMode } from '../domain/playback';
-import { EMPTY_QUEUE, type Queue, selectEntry } from '../domain/queue';
+import type { RepeatMode } from '../domain/player/playback';
+import { EMPTY_QUEUE, type Queue, selectEntry } from '../domain/player/queue';
 
 interface PlaybackCheckpoint {
   currentEntryId: number | null;

@@ -3,7 +3,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepareBulkDelete, prepareBulkUpsert } from './bulkStatements';
 import type { Database } from './database';
 import { playlistItems, playlists } from './schema/library';
-import { diffItems, type Playlist, type PlaylistItem } from '../domain/playlist';
+import { diffItems, type Playlist, type PlaylistItem } from '../domain/library/playlist';
 
 export interface PlaylistRepo {
   loadPlaylists(): Playlist[];

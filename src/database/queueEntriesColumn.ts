@@ -1,6 +1,6 @@
 import { customType } from 'drizzle-orm/sqlite-core';
 
-import type { QueueEntry } from '../domain/queue';
+import type { QueueEntry } from '../domain/player/queue';
 
 function encodeEntries(entries: readonly QueueEntry[]): Uint8Array {
   const values = new Float64Array(1 + 2 * entries.length);

@@ -3,8 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { prepareUpsert } from './prepareUpsert';
 import { bluetoothSpeakers, eqPresets, outputProfiles } from './schema/sound';
-import type { UserPreset } from '../domain/presets';
-import type { OutputProfile } from '../domain/profile';
+import type { UserPreset } from '../domain/sound/presets';
+import type { OutputProfile } from '../domain/sound/profile';
 
 export interface SoundRepo {
   /** Returns the presets in creation order. */

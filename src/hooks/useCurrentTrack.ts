@@ -1,5 +1,5 @@
 import { useLibraryStore, useQueueStore } from './useStores';
-import { getCurrentEntry } from '../domain/queue';
+import { getCurrentEntry } from '../domain/player/queue';
 import type { Track } from '../domain/track';
 
 export function useCurrentTrack(): Track | undefined {

@@ -3,7 +3,7 @@ import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native
 
 import { useIsVisible } from './useIsVisible';
 import { usePlaybackStore, useStores } from './useStores';
-import { getPositionMs } from '../domain/playback';
+import { getPositionMs } from '../domain/player/playback';
 
 /** A smaller step moves no progress indicator by a visible distance. */
 const MIN_STEP_MS = 50;

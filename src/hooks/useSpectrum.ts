@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useStores } from './useStores';
-import { SILENT_FRAME, type SpectrumFrame } from '../domain/spectrum';
+import { SILENT_FRAME, type SpectrumFrame } from '../domain/sound/spectrum';
 
 /** Returns the live spectrum without causing renders. It is silent unless `isEnabled`. */
 export function useSpectrum(isEnabled: boolean): SharedValue<SpectrumFrame> {

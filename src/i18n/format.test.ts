@@ -7,7 +7,7 @@ import {
   joinDetails,
 } from './format';
 import { i18n } from './i18n';
-import { BUILT_IN_PRESETS } from '../domain/presets';
+import { BUILT_IN_PRESETS } from '../domain/sound/presets';
 
 const classicalPreset = BUILT_IN_PRESETS.find(({ id }) => id === 'classical')!;
 

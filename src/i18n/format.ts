@@ -1,7 +1,7 @@
 // A component that calls these functions must also call useTranslation(), so that it renders again
 // when the language changes.
 import { i18n } from './i18n';
-import type { EqPreset } from '../domain/presets';
+import type { EqPreset } from '../domain/sound/presets';
 import type { Track } from '../domain/track';
 
 export function formatPercent(percent: number): string {

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { OutputRoute } from '../domain/output';
+import type { OutputRoute } from '../domain/sound/output';
 import type { TrackId } from '../domain/track';
 
 export type LibraryStackParams = {

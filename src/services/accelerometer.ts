@@ -1,5 +1,5 @@
 import type { Unsubscribe } from './subscription';
-import type { AccelerationSample } from '../domain/shake';
+import type { AccelerationSample } from '../domain/party/shake';
 
 export interface Accelerometer {
   /** The sensor runs only while it has a listener. A phone without one reports no samples. */

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './subscription';
-import type { FilterParameters } from '../domain/filter';
-import type { OutputDevice } from '../domain/output';
-import type { SpectrumFrame } from '../domain/spectrum';
+import type { FilterParameters } from '../domain/sound/filter';
+import type { OutputDevice } from '../domain/sound/output';
+import type { SpectrumFrame } from '../domain/sound/spectrum';
 
 /** The interval of position events during playback, also with the screen off. */
 export const POSITION_INTERVAL_MS = 500;

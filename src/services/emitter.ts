@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './subscription';
 
 /** The listeners of one event. Both functions are bound, so they can be passed as values. */
-export interface Emitter<Payload> {
+interface Emitter<Payload> {
   emit: (payload: Payload) => void;
   subscribe: (listener: (payload: Payload) => void) => Unsubscribe;
   getListenerCount(): number;

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from './subscription';
-import type { EffectParameters } from '../domain/effectParameters';
+import type { EffectParameters } from '../domain/sound/effectParameters';
 
 /** The translated text of the foreground service's notification. */
 export interface GlobalEffectNotification {

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from './subscription';
-import type { SystemLevels, SystemStream } from '../domain/systemLevels';
+import type { SystemLevels, SystemStream } from '../domain/sound/systemLevels';
 
 /** Android's volume streams. */
 export interface SystemAudio {

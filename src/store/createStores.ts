@@ -1,30 +1,33 @@
-import { type ArtworkStore, createArtworkStore } from './artworkStore';
-import { type BoostStore, createBoostStore } from './boostStore';
-import { type ClipPreviewStore, createClipPreviewStore } from './clipPreviewStore';
-import { type ClipStore, createClipStore } from './clipStore';
-import { connectAutoAdvance } from './connectAutoAdvance';
-import { connectPartySession } from './connectPartySession';
-import { connectPlaybackPersistence } from './connectPlaybackPersistence';
-import { connectRemoteCommands } from './connectRemoteCommands';
-import { createEffectStore, type EffectStore } from './effectStore';
-import { createEqualizerStore, type EqualizerStore } from './equalizerStore';
-import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { type ArtworkStore, createArtworkStore } from './library/artworkStore';
+import { createLibraryStore, type LibraryStore } from './library/libraryStore';
+import { createPlaylistStore, type PlaylistStore } from './library/playlistStore';
+import { createScanStore, type ScanStore } from './library/scanStore';
 import { createLifecycleStore, type LifecycleStore } from './lifecycleStore';
-import { createLyricsStore, type LyricsStore } from './lyricsStore';
-import { createOtherAppsStore, type OtherAppsStore } from './otherAppsStore';
-import { createPartyStore, type PartyStore } from './partyStore';
-import { createPlaybackStore, type PlaybackStore } from './playbackStore';
-import { createPlaylistStore, type PlaylistStore } from './playlistStore';
-import { createProfileStore, type ProfileStore } from './profileStore';
-import { createQueueStore, type QueueStore } from './queueStore';
-import { createScanStore, type ScanStore } from './scanStore';
+import { connectPartySession } from './party/connectPartySession';
+import { createPartyStore, type PartyStore } from './party/partyStore';
+import { connectAutoAdvance } from './player/connectAutoAdvance';
+import { connectPlaybackPersistence } from './player/connectPlaybackPersistence';
+import { connectRemoteCommands } from './player/connectRemoteCommands';
+import { createLyricsStore, type LyricsStore } from './player/lyricsStore';
+import { createPlaybackStore, type PlaybackStore } from './player/playbackStore';
+import { createQueueStore, type QueueStore } from './player/queueStore';
+import { createSleepTimerStore, type SleepTimerStore } from './player/sleepTimerStore';
+import { type ClipPreviewStore, createClipPreviewStore } from './ringtone/clipPreviewStore';
+import { type ClipStore, createClipStore } from './ringtone/clipStore';
+import {
+  createSystemRingtoneStore,
+  type SystemRingtoneStore,
+} from './ringtone/systemRingtoneStore';
+import { createWaveformStore, type WaveformStore } from './ringtone/waveformStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createSleepTimerStore, type SleepTimerStore } from './sleepTimerStore';
+import { type BoostStore, createBoostStore } from './sound/boostStore';
+import { createEffectStore, type EffectStore } from './sound/effectStore';
+import { createEqualizerStore, type EqualizerStore } from './sound/equalizerStore';
+import { createOtherAppsStore, type OtherAppsStore } from './sound/otherAppsStore';
+import { createProfileStore, type ProfileStore } from './sound/profileStore';
+import { createSystemLevelStore, type SystemLevelStore } from './sound/systemLevelStore';
 import { createStoreContext } from './storeContext';
-import { createSystemLevelStore, type SystemLevelStore } from './systemLevelStore';
-import { createSystemRingtoneStore, type SystemRingtoneStore } from './systemRingtoneStore';
 import { createToastStore, type ToastStore } from './toastStore';
-import { createWaveformStore, type WaveformStore } from './waveformStore';
 import type { Repo } from '../database/repo';
 import type { Services } from '../services/services';
 

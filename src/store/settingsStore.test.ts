@@ -1,4 +1,4 @@
-import { createTestApp } from '../../test/createTestApp';
+import { createTestApp } from '../../test/helpers/createTestApp';
 import { i18n } from '../i18n/i18n';
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../createTestApp';
-import { pressControl, renderApp } from '../renderApp';
-import { dragDial, getSliderText } from '../soundControls';
+import { createTestApp } from '../helpers/createTestApp';
+import { pressControl, renderApp } from '../helpers/renderApp';
+import { dragDial, getSliderText } from '../helpers/soundControls';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
-import { computeResponseDb } from '../../src/domain/filter';
-import { createTestApp } from '../createTestApp';
-import { dragSlider, renderApp } from '../renderApp';
-import { getSliderText } from '../soundControls';
+import { computeResponseDb } from '../../src/domain/sound/filter';
+import { createTestApp } from '../helpers/createTestApp';
+import { dragSlider, renderApp } from '../helpers/renderApp';
+import { getSliderText } from '../helpers/soundControls';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../renderApp';
-import { renderLyrics } from '../renderPlayer';
+import { pressControl } from '../helpers/renderApp';
+import { renderLyrics } from '../helpers/renderPlayer';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
+import { pressControl } from '../helpers/renderApp';
+import { renderPlayer } from '../helpers/renderPlayer';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAsset } from '../createAsset';
-import { createTestApp, type TestApp } from '../createTestApp';
-import { getRowTitles, moveRow, submitName } from '../libraryScreens';
-import { pressControl, renderApp } from '../renderApp';
+import { createAsset } from '../helpers/createAsset';
+import { createTestApp, type TestApp } from '../helpers/createTestApp';
+import { getRowTitles, moveRow, submitName } from '../helpers/libraryScreens';
+import { pressControl, renderApp } from '../helpers/renderApp';
 
 jest.useFakeTimers();
 

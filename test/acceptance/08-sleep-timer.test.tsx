@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from '../renderApp';
-import { renderPlayer } from '../renderPlayer';
+import { advanceTime, pressControl } from '../helpers/renderApp';
+import { renderPlayer } from '../helpers/renderPlayer';
 
 jest.useFakeTimers();
 

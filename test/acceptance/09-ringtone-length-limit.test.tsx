@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../createTestApp';
-import { openTrimmer } from '../openTrimmer';
-import { dragSlider } from '../renderApp';
+import { createTestApp } from '../helpers/createTestApp';
+import { openTrimmer } from '../helpers/openTrimmer';
+import { dragSlider } from '../helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,3 @@
-import { createTestApp } from '../createTestApp';
 import { createTestEngine, flushCommands } from '../device/createTestEngine';
 import {
   emitPlayerEvent,
@@ -7,6 +6,7 @@ import {
   State,
   updateNativePlayer,
 } from '../device/fakeTrackPlayer';
+import { createTestApp } from '../helpers/createTestApp';
 
 let playback;
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../renderApp';
-import { measureFlashRateHz, renderParty, startStrobe } from '../renderParty';
+import { pressControl } from '../helpers/renderApp';
+import { measureFlashRateHz, renderParty, startStrobe } from '../helpers/renderParty';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createAsset } from '../createAsset';
-import { createTestApp } from '../createTestApp';
-import { pressControl, renderApp } from '../renderApp';
+import { createAsset } from '../helpers/createAsset';
+import { createTestApp } from '../helpers/createTestApp';
+import { pressControl, renderApp } from '../helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -6,10 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import * as deckMotion from './deckMotion';
 import * as geometry from './drawing/geometry';
 import * as deckMotionHook from './useDeckMotion';
-import { createTestApp } from '../../../test/createTestApp';
-import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/helpers/renderApp';
 import { DECK_STYLES } from '../../domain/settings';
-import { SILENT_FRAME } from '../../domain/spectrum';
+import { SILENT_FRAME } from '../../domain/sound/spectrum';
 
 jest.useFakeTimers();
 // Reanimated reads the system setting once, when it is imported.

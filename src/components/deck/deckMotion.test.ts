@@ -1,5 +1,5 @@
 import { advanceDeckMotion, RUN_DOWN_MS, STOPPED_MOTION } from './deckMotion';
-import { SILENT_FRAME } from '../../domain/spectrum';
+import { SILENT_FRAME } from '../../domain/sound/spectrum';
 
 const RUNNING_MOTION = { ...STOPPED_MOTION, speed: 1, takeUpSpoolDegrees: 0 };
 const FULL_BANDS = SILENT_FRAME.bands.map(() => 1);

@@ -1,8 +1,8 @@
 import { getSpoolDegreesPerSecond } from './cassette/spoolGeometry';
-import { advanceBassPulse, type BassPulse, IDLE_BASS_PULSE } from '../../domain/bassPulse';
 import { clamp } from '../../domain/math';
+import { advanceBassPulse, type BassPulse, IDLE_BASS_PULSE } from '../../domain/party/bassPulse';
 import { smoothValue } from '../../domain/smoothing';
-import { SILENT_FRAME } from '../../domain/spectrum';
+import { SILENT_FRAME } from '../../domain/sound/spectrum';
 
 /** 33⅓ revolutions per minute. */
 const DISC_DEGREES_PER_SECOND = 200;

@@ -15,7 +15,7 @@ import { useIsAnimating } from '../../hooks/useIsAnimating';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useSpectrum } from '../../hooks/useSpectrum';
 import { useStores } from '../../hooks/useStores';
-import type { PlaybackState } from '../../store/playbackStore';
+import type { PlaybackState } from '../../store/player/playbackStore';
 
 const SPECTRUM_DECK_STYLES: readonly DeckStyle[] = ['ring', 'wood'];
 /** Android rasterizes an SVG on the CPU whenever a path changes, so the ring runs at 30 fps. */

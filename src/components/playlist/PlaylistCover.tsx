@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectCollageTracks } from '../../domain/collage';
-import type { Playlist } from '../../domain/playlist';
+import { selectCollageTracks } from '../../domain/library/collage';
+import type { Playlist } from '../../domain/library/playlist';
 import { useLibraryStore } from '../../hooks/useStores';
 import { Artwork } from '../track/Artwork';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PlaylistCover } from './PlaylistCover';
 import { SaveAsPlaylistSheet } from './SaveAsPlaylistSheet';
-import type { Playlist } from '../../domain/playlist';
+import type { Playlist } from '../../domain/library/playlist';
 import type { TrackId } from '../../domain/track';
 import { useRunWithToast } from '../../hooks/useRunWithToast';
 import { usePlaylistStore } from '../../hooks/useStores';

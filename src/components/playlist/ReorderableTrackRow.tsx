@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
 import { DragHandle } from './DragHandle';
-import type { Direction } from '../../domain/queue';
+import type { Direction } from '../../domain/player/queue';
 import type { TrackId } from '../../domain/track';
 import { useLibraryStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';

@@ -1,5 +1,5 @@
-import { type ClipRange, getLengthMs } from '../../domain/clip';
 import { formatDuration } from '../../domain/duration';
+import { type ClipRange, getLengthMs } from '../../domain/ringtone/clip';
 import { formatDecimal, joinDetails } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 

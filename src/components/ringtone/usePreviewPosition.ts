@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { type SharedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
-import { getPositionMs } from '../../domain/playback';
+import { getPositionMs } from '../../domain/player/playback';
 import { useStores } from '../../hooks/useStores';
 
 /**

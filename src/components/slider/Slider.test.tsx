@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Slider } from './Slider';
-import { dragSlider } from '../../../test/renderApp';
+import { dragSlider } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

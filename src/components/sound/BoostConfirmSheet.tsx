@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UNITY_PERCENT } from '../../domain/gain';
+import { UNITY_PERCENT } from '../../domain/sound/gain';
 import { useBoostStore, useOtherAppsStore, useStores } from '../../hooks/useStores';
 import { formatPercent } from '../../i18n/format';
 import { Card } from '../Card';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OptionGroup } from './OptionGroup';
 import { PresetThumbnail } from './PresetThumbnail';
-import { BUILT_IN_PRESETS, type EqPreset, type UserPreset } from '../../domain/presets';
-import { findProfilePreset, type OutputProfile } from '../../domain/profile';
+import { BUILT_IN_PRESETS, type EqPreset, type UserPreset } from '../../domain/sound/presets';
+import { findProfilePreset, type OutputProfile } from '../../domain/sound/profile';
 import { useEqualizerStore } from '../../hooks/useStores';
 import { formatPresetName } from '../../i18n/format';
 import { colors, spacing } from '../../theme/tokens';

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PresetList } from './PresetList';
-import type { UserPreset } from '../../domain/presets';
-import type { OutputProfile } from '../../domain/profile';
+import type { UserPreset } from '../../domain/sound/presets';
+import type { OutputProfile } from '../../domain/sound/profile';
 import { useEqualizerStore } from '../../hooks/useStores';
 import { ConfirmSheet } from '../sheet/ConfirmSheet';
 import { NameSheet } from '../sheet/NameSheet';

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { createCurvePath } from './createCurvePath';
-import { computeResponseCurveDb } from '../../domain/responseCurve';
+import { computeResponseCurveDb } from '../../domain/sound/responseCurve';
 import { useTheme } from '../../hooks/useTheme';
 import { colors, radii } from '../../theme/tokens';
 

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
-import { UNITY_PERCENT } from '../../domain/gain';
-import type { OutputRoute } from '../../domain/output';
+import { UNITY_PERCENT } from '../../domain/sound/gain';
+import type { OutputRoute } from '../../domain/sound/output';
 import { useProfileStore, useStores } from '../../hooks/useStores';
 
 interface BoostDrag {

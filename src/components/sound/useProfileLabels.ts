@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { findProfilePreset, type OutputProfile } from '../../domain/profile';
+import { findProfilePreset, type OutputProfile } from '../../domain/sound/profile';
 import { useEqualizerStore } from '../../hooks/useStores';
 import { formatPresetName } from '../../i18n/format';
 

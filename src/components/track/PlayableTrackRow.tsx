@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TrackRow, type TrackRowProps } from './TrackRow';
 import { TrackRowButton } from './TrackRowButton';
-import { getCurrentEntry } from '../../domain/queue';
+import { getCurrentEntry } from '../../domain/player/queue';
 import type { TrackId } from '../../domain/track';
 import { useLibraryStore, useQueueStore } from '../../hooks/useStores';
 

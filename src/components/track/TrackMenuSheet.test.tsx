@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestApp, type TestApp } from '../../../test/createTestApp';
+import { createTestApp, type TestApp } from '../../../test/helpers/createTestApp';
 import {
   getQueuedTitles,
   getTrackRows,
   selectMenuOption,
   submitName,
-} from '../../../test/libraryScreens';
-import { pressControl, renderApp } from '../../../test/renderApp';
+} from '../../../test/helpers/libraryScreens';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Palette } from '../../domain/party';
+import type { Palette } from '../../domain/party/party';
 
 export const partyConfig = sqliteTable('party_config', {
   id: integer('id').primaryKey(),

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { REPEAT_MODES } from '../../domain/playback';
+import { REPEAT_MODES } from '../../domain/player/playback';
 import { queueEntriesColumn } from '../queueEntriesColumn';
 
 /** Separate from playback_state so that saving the position does not rewrite the queue. */

@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { EqualizerValues } from '../../domain/equalizer';
-import { OUTPUT_ROUTES } from '../../domain/output';
+import type { EqualizerValues } from '../../domain/sound/equalizer';
+import { OUTPUT_ROUTES } from '../../domain/sound/output';
 
 /** User presets only. The built-in presets are constants. */
 export const eqPresets = sqliteTable('eq_presets', {

@@ -1,5 +1,5 @@
 import { groupIntoAlbums } from './album';
-import { createTracks } from '../../../test/createTracks';
+import { createTracks } from '../../../test/helpers/createTracks';
 
 /** Each row is [directory, artist, trackNumber, otherFields]. Track ids count from 1. */
 function createAlbums(...rows) {

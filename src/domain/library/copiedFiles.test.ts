@@ -1,5 +1,5 @@
 import { planDeletion, transferUserFields } from './copiedFiles';
-import { createTracks } from '../../../test/createTracks';
+import { createTracks } from '../../../test/helpers/createTracks';
 
 const ORIGINAL = { path: '/A/01.mp3', title: 'Intro' };
 const COPY = { ...ORIGINAL, path: '/B/01.mp3' };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createLibraryIndex } from './libraryIndex';
-import { createTracks } from '../../../test/createTracks';
+import { createTracks } from '../../../test/helpers/createTracks';
 import { TRACK_SORTS } from '../track';
 
 function readLists({ queries }) {

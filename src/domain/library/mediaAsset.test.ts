@@ -1,5 +1,5 @@
 import { parseAsset } from './mediaAsset';
-import { createAsset } from '../../../test/createAsset';
+import { createAsset } from '../../../test/helpers/createAsset';
 
 const parseFields = (fields) => parseAsset(createAsset(fields));
 

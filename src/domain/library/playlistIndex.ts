@@ -1,8 +1,8 @@
+import type { Playlist } from './playlist';
 import { containsAllWords, createSearchText } from './search';
 import { compareKeys, createSortKey } from './sort';
 import { createSortedList, type SortedList } from './sortedList';
 import { normalizeText } from './text';
-import type { Playlist } from '../playlist';
 
 const getSortKey = ({ name }: Playlist): string => createSortKey(normalizeText(name));
 const getSearchText = ({ name }: Playlist): string => createSearchText(normalizeText(name));

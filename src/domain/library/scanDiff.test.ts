@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { createScanDiff } from './scanDiff';
-import { createAsset } from '../../../test/createAsset';
-import { createTracks } from '../../../test/createTracks';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTracks } from '../../../test/helpers/createTracks';
 
 /** Stores `storedAssets` with ids from 1, and returns each change as [trackId, path]. */
 function diffAssets(storedAssets, listedAssets) {

@@ -1,5 +1,5 @@
 import { TRACK_COMPARATORS } from './sort';
-import { createTracks } from '../../../test/createTracks';
+import { createTracks } from '../../../test/helpers/createTracks';
 
 function expectOrder(sort, expectedFields) {
   const tracks = createTracks(expectedFields.toReversed());

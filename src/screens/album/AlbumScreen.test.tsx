@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAsset } from '../../../test/createAsset';
-import { createTestApp } from '../../../test/createTestApp';
-import { getQueuedTitles, rescanLibrary } from '../../../test/libraryScreens';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { getQueuedTitles, rescanLibrary } from '../../../test/helpers/libraryScreens';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { SliderRow } from '../../components/slider/SliderRow';
-import { getLevelPercent, SYSTEM_STREAMS, type SystemStream } from '../../domain/systemLevels';
+import {
+  getLevelPercent,
+  SYSTEM_STREAMS,
+  type SystemStream,
+} from '../../domain/sound/systemLevels';
 import { useSystemLevelStore } from '../../hooks/useStores';
 import { formatPercent } from '../../i18n/format';
 

@@ -5,7 +5,7 @@ import {
   getBoostLimit,
   getEffectivePercent,
   isBoostLimited,
-} from '../../domain/gain';
+} from '../../domain/sound/gain';
 import { useBoostStore, useProfileStore, useSettingsStore } from '../../hooks/useStores';
 
 interface ActiveBoost {

@@ -7,7 +7,7 @@ import { formatFrequency } from './formatFrequency';
 import { TRACK_INSET } from './plotLayout';
 import { useEqualizerValues } from './useEqualizerValues';
 import { Text } from '../../components/Text';
-import { BAND_FREQUENCIES_HZ, BAND_GAIN_RANGE } from '../../domain/equalizer';
+import { BAND_FREQUENCIES_HZ, BAND_GAIN_RANGE } from '../../domain/sound/equalizer';
 import { useTheme } from '../../hooks/useTheme';
 import { formatSignedDecimal } from '../../i18n/format';
 import { colors, spacing } from '../../theme/tokens';

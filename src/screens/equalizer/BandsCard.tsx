@@ -11,7 +11,7 @@ import { IconTile } from '../../components/IconTile';
 import { ROUTE_ICONS } from '../../components/routeIcons';
 import { useProfileLabels } from '../../components/sound/useProfileLabels';
 import { Text } from '../../components/Text';
-import { FLAT_PRESET_ID } from '../../domain/presets';
+import { FLAT_PRESET_ID } from '../../domain/sound/presets';
 import { useEqualizerStore, useProfileStore, useSettingsStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { applyAlpha, colors, radii, spacing } from '../../theme/tokens';

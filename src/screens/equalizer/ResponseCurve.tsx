@@ -6,7 +6,7 @@ import Svg, { Defs, Line, LinearGradient, Stop } from 'react-native-svg';
 import { TRACK_INSET } from './plotLayout';
 import { AnimatedPath } from '../../components/AnimatedPath';
 import { createCurvePath } from '../../components/sound/createCurvePath';
-import { BAND_GAIN_RANGE } from '../../domain/equalizer';
+import { BAND_GAIN_RANGE } from '../../domain/sound/equalizer';
 import type { Size } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
 import { colors } from '../../theme/tokens';

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 
 import { TRACK_INSET } from './plotLayout';
 import { AnimatedPath } from '../../components/AnimatedPath';
-import { SPECTRUM_BAND_COUNT } from '../../domain/spectrum';
+import { SPECTRUM_BAND_COUNT } from '../../domain/sound/spectrum';
 import { useIsAnimating } from '../../hooks/useIsAnimating';
 import type { Size } from '../../hooks/useLayoutSize';
 import { useSpectrum } from '../../hooks/useSpectrum';

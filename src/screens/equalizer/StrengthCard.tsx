@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEqualizerValues } from './useEqualizerValues';
 import { Card } from '../../components/Card';
 import { SliderRow } from '../../components/slider/SliderRow';
-import { STRENGTH_RANGE } from '../../domain/equalizer';
+import { STRENGTH_RANGE } from '../../domain/sound/equalizer';
 import { useEqualizerStore } from '../../hooks/useStores';
 
 export function StrengthCard({ disabled }: { disabled: boolean }): ReactNode {

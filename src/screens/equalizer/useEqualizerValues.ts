@@ -1,5 +1,5 @@
-import type { EqualizerValues } from '../../domain/equalizer';
-import { getEqualizerValues } from '../../domain/profile';
+import type { EqualizerValues } from '../../domain/sound/equalizer';
+import { getEqualizerValues } from '../../domain/sound/profile';
 import { useEqualizerStore, useProfileStore } from '../../hooks/useStores';
 
 /** Returns the active profile's values: those of its preset, or its custom values. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAsset } from '../../../test/createAsset';
-import { createTestApp, type TestAppOptions } from '../../../test/createTestApp';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTestApp, type TestAppOptions } from '../../../test/helpers/createTestApp';
 import {
   enterQuery,
   getQueuedTitles,
@@ -9,9 +9,9 @@ import {
   getTrackRows,
   selectMenuOption,
   submitName,
-} from '../../../test/libraryScreens';
-import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
-import { isShuffled } from '../../domain/queue';
+} from '../../../test/helpers/libraryScreens';
+import { advanceTime, pressControl, renderApp } from '../../../test/helpers/renderApp';
+import { isShuffled } from '../../domain/player/queue';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAsset } from '../../../test/createAsset';
-import { createTestApp } from '../../../test/createTestApp';
-import { getRowTitles } from '../../../test/libraryScreens';
-import { advanceTime, renderApp } from '../../../test/renderApp';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { getRowTitles } from '../../../test/helpers/libraryScreens';
+import { advanceTime, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());

@@ -9,7 +9,12 @@ import { ScalingPressable } from '../../components/ScalingPressable';
 import { Sheet } from '../../components/sheet/Sheet';
 import { SheetSection } from '../../components/sheet/SheetSection';
 import { Text } from '../../components/Text';
-import { canRemoveColor, SWATCH_COLORS, SWATCH_NAMES, type SwatchColor } from '../../domain/party';
+import {
+  canRemoveColor,
+  SWATCH_COLORS,
+  SWATCH_NAMES,
+  type SwatchColor,
+} from '../../domain/party/party';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePartyStore } from '../../hooks/useStores';
 import { colors, sizes, spacing } from '../../theme/tokens';

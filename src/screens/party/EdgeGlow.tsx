@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 
 import { useGlowMotion } from './useGlowMotion';
 import { ConicDisc, type ConicStops } from '../../components/deck/drawing/ConicDisc';
-import type { Palette } from '../../domain/party';
+import type { Palette } from '../../domain/party/party';
 import { usePartyStore } from '../../hooks/useStores';
 import { colors, radii } from '../../theme/tokens';
 

@@ -7,7 +7,7 @@ import { ColorSheet, type PaletteEdit } from './ColorSheet';
 import { Icon } from '../../components/Icon';
 import { ScalingPressable } from '../../components/ScalingPressable';
 import { Text } from '../../components/Text';
-import { canAddColor, SWATCH_NAMES } from '../../domain/party';
+import { canAddColor, SWATCH_NAMES } from '../../domain/party/party';
 import { usePartyStore } from '../../hooks/useStores';
 import { colors, sizes, spacing } from '../../theme/tokens';
 

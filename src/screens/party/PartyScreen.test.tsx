@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { advanceTime, dragSlider, pressControl } from '../../../test/renderApp';
-import { measureFlashRateHz, renderParty, startStrobe } from '../../../test/renderParty';
-import { SPECTRUM_BAND_COUNT } from '../../domain/spectrum';
+import { advanceTime, dragSlider, pressControl } from '../../../test/helpers/renderApp';
+import { measureFlashRateHz, renderParty, startStrobe } from '../../../test/helpers/renderParty';
+import { SPECTRUM_BAND_COUNT } from '../../domain/sound/spectrum';
 
 jest.useFakeTimers();
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { getFlashColorIndex } from '../../domain/strobe';
+import { getFlashColorIndex } from '../../domain/party/strobe';
 import { useFrameLoop } from '../../hooks/useFrameLoop';
 import { usePartyStore } from '../../hooks/useStores';
 import { colors } from '../../theme/tokens';

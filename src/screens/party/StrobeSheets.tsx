@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
-import { getSelectedRateHz, MAX_SLOW_RATE_HZ } from '../../domain/strobe';
+import { getSelectedRateHz, MAX_SLOW_RATE_HZ } from '../../domain/party/strobe';
 import { usePartyStore } from '../../hooks/useStores';
 
 /** The photosensitivity warning and the second confirmation for a fast rate. */

@@ -6,7 +6,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useIsStrobeFlashing } from './useIsStrobeFlashing';
-import { advanceBassPulse, IDLE_BASS_PULSE } from '../../domain/bassPulse';
+import { advanceBassPulse, IDLE_BASS_PULSE } from '../../domain/party/bassPulse';
 import { useFrameLoop } from '../../hooks/useFrameLoop';
 import { useIsAnimating } from '../../hooks/useIsAnimating';
 import { useIsVisible } from '../../hooks/useIsVisible';

@@ -1,4 +1,4 @@
-import { isStrobeFlashing } from '../../domain/strobe';
+import { isStrobeFlashing } from '../../domain/party/strobe';
 import { usePartyStore } from '../../hooks/useStores';
 
 export function useIsStrobeFlashing(): boolean {

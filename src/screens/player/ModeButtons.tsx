@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { isShuffled } from '../../domain/queue';
+import { isShuffled } from '../../domain/player/queue';
 import { useQueueStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { colors, radii, spacing } from '../../theme/tokens';

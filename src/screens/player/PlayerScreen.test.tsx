@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
-import { advanceTime, dragSlider, pressControl, renderApp } from '../../../test/renderApp';
-import { renderPlayer } from '../../../test/renderPlayer';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { advanceTime, dragSlider, pressControl, renderApp } from '../../../test/helpers/renderApp';
+import { renderPlayer } from '../../../test/helpers/renderPlayer';
 
 jest.useFakeTimers();
 

@@ -7,7 +7,7 @@ import { type TimedValue, useTimedValue } from './useTimedValue';
 import { Slider } from '../../components/slider/Slider';
 import { Text } from '../../components/Text';
 import { formatDuration } from '../../domain/duration';
-import { getPositionMs, type PositionSnapshot } from '../../domain/playback';
+import { getPositionMs, type PositionSnapshot } from '../../domain/player/playback';
 import { usePlaybackPosition } from '../../hooks/usePlaybackPosition';
 import { usePlaybackStore } from '../../hooks/useStores';
 import { colors, spacing } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { PositionSnapshot } from '../../domain/playback';
+import type { PositionSnapshot } from '../../domain/player/playback';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useStores } from '../../hooks/useStores';
 

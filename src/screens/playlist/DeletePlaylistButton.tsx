@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
-import type { Playlist } from '../../domain/playlist';
+import type { Playlist } from '../../domain/library/playlist';
 import { useRunWithToast } from '../../hooks/useRunWithToast';
 import { usePlaylistStore } from '../../hooks/useStores';
 

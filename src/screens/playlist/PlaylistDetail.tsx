@@ -12,7 +12,7 @@ import { IconButton } from '../../components/IconButton';
 import { DetailBar } from '../../components/list/DetailBar';
 import { ReorderableTrackList } from '../../components/playlist/ReorderableTrackList';
 import { Screen } from '../../components/Screen';
-import type { Playlist, PlaylistItem } from '../../domain/playlist';
+import type { Playlist, PlaylistItem } from '../../domain/library/playlist';
 import { useRunWithToast } from '../../hooks/useRunWithToast';
 import { useLibraryStore, usePlaybackStore, usePlaylistStore } from '../../hooks/useStores';
 

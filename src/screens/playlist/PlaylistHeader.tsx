@@ -7,7 +7,7 @@ import { PlaylistName } from './PlaylistName';
 import { PlaylistCover } from '../../components/playlist/PlaylistCover';
 import { Text } from '../../components/Text';
 import { PlayAllButtons } from '../../components/track/PlayAllButtons';
-import type { Playlist } from '../../domain/playlist';
+import type { Playlist } from '../../domain/library/playlist';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLibraryStore } from '../../hooks/useStores';
 import { formatTrackTotals } from '../../i18n/formatTrackTotals';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { NameSheet } from '../../components/sheet/NameSheet';
 import { Text } from '../../components/Text';
-import type { Playlist } from '../../domain/playlist';
+import type { Playlist } from '../../domain/library/playlist';
 import { usePlaylistStore } from '../../hooks/useStores';
 import { colors, sizes, spacing } from '../../theme/tokens';
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SD_CARD_VOLUME_PATH } from '../../../dev/fakes/FakeMediaLibrary';
-import { createAsset } from '../../../test/createAsset';
-import { createTestApp } from '../../../test/createTestApp';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTestApp } from '../../../test/helpers/createTestApp';
 import {
   enterQuery,
   getQueuedTitles,
@@ -12,8 +12,8 @@ import {
   rescanLibrary,
   selectMenuOption,
   submitName,
-} from '../../../test/libraryScreens';
-import { pressControl, renderApp } from '../../../test/renderApp';
+} from '../../../test/helpers/libraryScreens';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -14,8 +14,8 @@ import {
   getEffectivePercent,
   isBoostLimited,
   UNITY_PERCENT,
-} from '../../domain/gain';
-import type { OutputProfile } from '../../domain/profile';
+} from '../../domain/sound/gain';
+import type { OutputProfile } from '../../domain/sound/profile';
 import { useSettingsStore } from '../../hooks/useStores';
 import { formatPercent } from '../../i18n/format';
 import { colors, spacing } from '../../theme/tokens';

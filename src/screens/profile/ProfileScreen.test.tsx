@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
-import { dragSlider, pressControl, renderApp } from '../../../test/renderApp';
-import { getSliderText } from '../../../test/soundControls';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { dragSlider, pressControl, renderApp } from '../../../test/helpers/renderApp';
+import { getSliderText } from '../../../test/helpers/soundControls';
 
 jest.useFakeTimers();
 

@@ -12,7 +12,7 @@ import { SplitLayout } from '../../components/sound/SplitLayout';
 import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
-import type { OutputRoute } from '../../domain/output';
+import type { OutputRoute } from '../../domain/sound/output';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useProfileStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PresetPicker } from '../../components/sound/PresetPicker';
 import { useProfileLabels } from '../../components/sound/useProfileLabels';
-import type { OutputProfile } from '../../domain/profile';
+import type { OutputProfile } from '../../domain/sound/profile';
 import { useProfileStore, useSettingsStore } from '../../hooks/useStores';
 import { joinDetails } from '../../i18n/format';
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
+import { createTestApp } from '../../../test/helpers/createTestApp';
 import {
   getQueuedTitles,
   getRowTitles,
   getTrackRows,
   moveRow,
   submitName,
-} from '../../../test/libraryScreens';
-import { pressControl, renderApp } from '../../../test/renderApp';
+} from '../../../test/helpers/libraryScreens';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -9,7 +9,7 @@ import { ReorderableTrackList } from '../../components/playlist/ReorderableTrack
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { getPlayOrder, isShuffled } from '../../domain/queue';
+import { getPlayOrder, isShuffled } from '../../domain/player/queue';
 import { usePlaybackStore, useQueueStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 import { colors, spacing } from '../../theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrackRowButton } from '../../components/track/TrackRowButton';
-import type { QueueEntry } from '../../domain/queue';
+import type { QueueEntry } from '../../domain/player/queue';
 import { useLibraryStore, useQueueStore } from '../../hooks/useStores';
 
 export function RemoveEntryButton({ entry }: { entry: QueueEntry }): ReactNode {

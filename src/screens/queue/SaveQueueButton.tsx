@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { SaveAsPlaylistSheet } from '../../components/playlist/SaveAsPlaylistSheet';
-import type { QueueEntry } from '../../domain/queue';
+import type { QueueEntry } from '../../domain/player/queue';
 import type { TrackId } from '../../domain/track';
 
 export function SaveQueueButton({ entries }: { entries: readonly QueueEntry[] }): ReactNode {

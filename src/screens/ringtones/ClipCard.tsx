@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { formatClipDetails } from '../../components/ringtone/formatClip';
 import { TrackCard } from '../../components/track/TrackCard';
-import type { RingtoneClip } from '../../domain/clip';
+import type { RingtoneClip } from '../../domain/ringtone/clip';
 import { useClipStore, useSystemRingtoneStore } from '../../hooks/useStores';
 import { spacing } from '../../theme/tokens';
 

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { IconButton } from '../../components/IconButton';
 import { usePreviewPosition } from '../../components/ringtone/usePreviewPosition';
-import { getLengthMs, type RingtoneClip } from '../../domain/clip';
+import { getLengthMs, type RingtoneClip } from '../../domain/ringtone/clip';
 import { useClipPreviewStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes } from '../../theme/tokens';

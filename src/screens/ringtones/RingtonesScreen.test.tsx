@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
-import { pressControl, renderApp } from '../../../test/renderApp';
-import { saveClip } from '../../../test/saveClip';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { pressControl, renderApp } from '../../../test/helpers/renderApp';
+import { saveClip } from '../../../test/helpers/saveClip';
 
 jest.useFakeTimers();
 

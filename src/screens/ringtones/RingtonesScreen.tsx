@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { StackHeader } from '../../components/StackHeader';
-import type { RingtoneClip } from '../../domain/clip';
+import type { RingtoneClip } from '../../domain/ringtone/clip';
 import { useClipPreviewStore, useClipStore } from '../../hooks/useStores';
 
 export function RingtonesScreen(): ReactNode {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { ROUTE_ICONS } from '../../components/routeIcons';
-import { getBoostLimit, getEffectivePercent } from '../../domain/gain';
-import type { OutputRoute } from '../../domain/output';
-import { findProfilePreset } from '../../domain/profile';
+import { getBoostLimit, getEffectivePercent } from '../../domain/sound/gain';
+import type { OutputRoute } from '../../domain/sound/output';
+import { findProfilePreset } from '../../domain/sound/profile';
 import { useEqualizerStore, useProfileStore, useSettingsStore } from '../../hooks/useStores';
 import { formatPercent, formatPresetName, joinDetails } from '../../i18n/format';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createTestApp } from '../../../test/createTestApp';
-import { advanceTime, dragSlider, pressControl, renderApp } from '../../../test/renderApp';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { advanceTime, dragSlider, pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

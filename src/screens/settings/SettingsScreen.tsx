@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { TabHeader } from '../../components/TabHeader';
-import { OUTPUT_ROUTES } from '../../domain/output';
+import { OUTPUT_ROUTES } from '../../domain/sound/output';
 import type { SettingsScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation }: SettingsScreenProps<'SettingsHome'>): ReactNode {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatLength } from '../../components/ringtone/formatClip';
 import { Text } from '../../components/Text';
-import { type ClipRange, getLengthMs, isValidClip } from '../../domain/clip';
+import { type ClipRange, getLengthMs, isValidClip } from '../../domain/ringtone/clip';
 import { formatDecimal } from '../../i18n/format';
 import { colors, spacing } from '../../theme/tokens';
 

@@ -7,7 +7,7 @@ import type { Trim } from './useTrim';
 import { Card } from '../../components/Card';
 import { formatPreciseTime } from '../../components/ringtone/formatClip';
 import { Text } from '../../components/Text';
-import { type ClipEdge, moveEdge, TRIM_STEP_MS } from '../../domain/clip';
+import { type ClipEdge, moveEdge, TRIM_STEP_MS } from '../../domain/ringtone/clip';
 import { colors, spacing } from '../../theme/tokens';
 
 const HOUR_MS = 3_600_000;

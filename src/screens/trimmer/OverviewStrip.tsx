@@ -10,8 +10,8 @@ import { WaveformBars } from './WaveformBars';
 import { WAVEFORM_INSET } from './ZoomedWaveform';
 import { formatRange } from '../../components/ringtone/formatClip';
 import { getAdjustableProps } from '../../components/slider/getAdjustableProps';
-import { getLengthMs } from '../../domain/clip';
-import { getViewportLengthMs, OVERVIEW_PEAK_COUNT } from '../../domain/waveform';
+import { getLengthMs } from '../../domain/ringtone/clip';
+import { getViewportLengthMs, OVERVIEW_PEAK_COUNT } from '../../domain/ringtone/waveform';
 import { useWaveformStore } from '../../hooks/useStores';
 import { applyAlpha, sizes } from '../../theme/tokens';
 

@@ -6,7 +6,7 @@ import { RingtonePermissionSheet } from '../../components/ringtone/RingtonePermi
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { TrackCard } from '../../components/track/TrackCard';
 import { useClipStore, useSystemRingtoneStore } from '../../hooks/useStores';
-import type { SaveResult } from '../../store/clipStore';
+import type { SaveResult } from '../../store/ringtone/clipStore';
 
 interface SaveResultSheetsProps {
   result: SaveResult | null;

@@ -7,7 +7,7 @@ import { useRangeColor } from './useRangeColor';
 import { useTimeGesture } from './useTimeGesture';
 import type { Trim } from './useTrim';
 import { usePreviewPosition } from '../../components/ringtone/usePreviewPosition';
-import { getLengthMs } from '../../domain/clip';
+import { getLengthMs } from '../../domain/ringtone/clip';
 import { useClipPreviewStore } from '../../hooks/useStores';
 import { applyAlpha, colors, radii } from '../../theme/tokens';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { SaveProgress } from './SaveProgress';
 import { SaveResultSheets } from './SaveResultSheets';
 import { ButtonRow } from '../../components/ButtonRow';
-import { type ClipOptions, isValidClip } from '../../domain/clip';
+import { type ClipOptions, isValidClip } from '../../domain/ringtone/clip';
 import type { Track } from '../../domain/track';
 import { useClipPreviewStore, useClipStore, useToastStore } from '../../hooks/useStores';
-import type { SaveResult } from '../../store/clipStore';
+import type { SaveResult } from '../../store/ringtone/clipStore';
 
 interface TrimActionsProps {
   track: Track;

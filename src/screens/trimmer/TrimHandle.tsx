@@ -8,7 +8,7 @@ import { useTimeGesture } from './useTimeGesture';
 import type { Trim } from './useTrim';
 import { formatPreciseTime } from '../../components/ringtone/formatClip';
 import { getAdjustableProps } from '../../components/slider/getAdjustableProps';
-import { type ClipEdge, getLengthMs } from '../../domain/clip';
+import { type ClipEdge, getLengthMs } from '../../domain/ringtone/clip';
 import { colors, durationsMs, radii, sizes } from '../../theme/tokens';
 
 const ACCESSIBILITY_STEP_MS = 1000;

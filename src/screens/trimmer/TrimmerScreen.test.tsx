@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAsset } from '../../../test/createAsset';
-import { createTestApp } from '../../../test/createTestApp';
-import { openTrimmer } from '../../../test/openTrimmer';
-import { advanceTime, dragSlider, pressControl } from '../../../test/renderApp';
+import { createAsset } from '../../../test/helpers/createAsset';
+import { createTestApp } from '../../../test/helpers/createTestApp';
+import { openTrimmer } from '../../../test/helpers/openTrimmer';
+import { advanceTime, dragSlider, pressControl } from '../../../test/helpers/renderApp';
 
 jest.useFakeTimers();
 

@@ -5,7 +5,7 @@ import { TrimEditor } from './TrimEditor';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { MIN_CLIP_MS } from '../../domain/clip';
+import { MIN_CLIP_MS } from '../../domain/ringtone/clip';
 import { useLibraryStore, useWaveformStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useRangeColor } from './useRangeColor';
-import type { ClipRange } from '../../domain/clip';
-import type { Peaks } from '../../domain/waveform';
+import type { ClipRange } from '../../domain/ringtone/clip';
+import type { Peaks } from '../../domain/ringtone/waveform';
 import { useWaveformStore } from '../../hooks/useStores';
 import { colors } from '../../theme/tokens';
 

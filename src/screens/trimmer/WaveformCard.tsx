@@ -8,7 +8,7 @@ import { ZoomedWaveform } from './ZoomedWaveform';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { isValidClip } from '../../domain/clip';
+import { isValidClip } from '../../domain/ringtone/clip';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { colors, radii, spacing } from '../../theme/tokens';
 

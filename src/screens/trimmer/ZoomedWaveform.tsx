@@ -5,7 +5,11 @@ import { Selection } from './Selection';
 import { TrimHandle } from './TrimHandle';
 import type { Trim } from './useTrim';
 import { WaveformBars } from './WaveformBars';
-import { getPeakIntervalMs, getViewportLengthMs, VIEWPORT_PEAK_COUNT } from '../../domain/waveform';
+import {
+  getPeakIntervalMs,
+  getViewportLengthMs,
+  VIEWPORT_PEAK_COUNT,
+} from '../../domain/ringtone/waveform';
 import { useWaveformStore } from '../../hooks/useStores';
 import { sizes } from '../../theme/tokens';
 

@@ -1,4 +1,4 @@
-import { type ClipRange, isValidClip } from '../../domain/clip';
+import { type ClipRange, isValidClip } from '../../domain/ringtone/clip';
 import { useTheme } from '../../hooks/useTheme';
 import { colors } from '../../theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ComposedGesture } from 'react-native-gesture-handler';
 
 import { useSliderGesture } from '../../components/slider/useSliderGesture';
-import { TRIM_STEP_MS } from '../../domain/clip';
+import { TRIM_STEP_MS } from '../../domain/ringtone/clip';
 
 interface TimeGestureOptions {
   label: string;

@@ -6,8 +6,8 @@ import {
   createDefaultRange,
   moveEdge,
   moveRange,
-} from '../../domain/clip';
-import { centerRange, revealRange } from '../../domain/waveform';
+} from '../../domain/ringtone/clip';
+import { centerRange, revealRange } from '../../domain/ringtone/waveform';
 
 interface TrimState {
   range: ClipRange;

@@ -3,8 +3,8 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { createDeviceGlobalEffect } from './deviceGlobalEffect';
 import { createRouteTracker } from './routeTracker';
 import { emitWiredRoute, nativeModules, WIRED_ROUTE } from '../../../test/device/fakeNativeModules';
-import { computeEffectParameters } from '../../domain/effectParameters';
-import { FLAT_EQUALIZER } from '../../domain/equalizer';
+import { computeEffectParameters } from '../../domain/sound/effectParameters';
+import { FLAT_EQUALIZER } from '../../domain/sound/equalizer';
 
 jest.mock('expo', () => jest.requireActual('../../../test/device/fakeNativeModules'));
 

@@ -5,7 +5,7 @@ import GlobalEffectModule from '../../../modules/ampdeck-audio/src/GlobalEffectM
 import {
   computeGlobalEffectParameters,
   GLOBAL_CUTOFFS_HZ,
-} from '../../domain/globalEffectParameters';
+} from '../../domain/sound/globalEffectParameters';
 import type { GlobalEffect, GlobalEffectNotification } from '../globalEffect';
 
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;

@@ -1,5 +1,5 @@
 import SystemLevelsModule from '../../../modules/ampdeck-audio/src/SystemLevelsModule';
-import type { SystemLevels } from '../../domain/systemLevels';
+import type { SystemLevels } from '../../domain/sound/systemLevels';
 import type { SystemAudio } from '../systemAudio';
 
 function getLevels(): SystemLevels {

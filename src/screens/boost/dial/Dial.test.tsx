@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { createTestApp } from '../../../../test/createTestApp';
-import { advanceTime, pressControl, renderApp } from '../../../../test/renderApp';
-import { adjustSlider, dragDial, getSliderText } from '../../../../test/soundControls';
+import { createTestApp } from '../../../../test/helpers/createTestApp';
+import { advanceTime, pressControl, renderApp } from '../../../../test/helpers/renderApp';
+import { adjustSlider, dragDial, getSliderText } from '../../../../test/helpers/soundControls';
 
 jest.useFakeTimers();
 

@@ -10,7 +10,7 @@ import { DialMarkers } from './DialMarkers';
 import { DialReadout } from './DialReadout';
 import { useDialGesture } from './useDialGesture';
 import { getAdjustableProps } from '../../../components/slider/getAdjustableProps';
-import { UNITY_PERCENT } from '../../../domain/gain';
+import { UNITY_PERCENT } from '../../../domain/sound/gain';
 import { useBoostStore, useSettingsStore } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatPercent } from '../../../i18n/format';

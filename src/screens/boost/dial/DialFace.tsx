@@ -3,7 +3,7 @@ import { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'rea
 
 import { DialLayer } from './DialLayer';
 import { createArcPath, createTicksPath, FACE_RADIUS, RING_WIDTH } from './dialLayout';
-import { BOOST_RANGE } from '../../../domain/gain';
+import { BOOST_RANGE } from '../../../domain/sound/gain';
 import { useTheme } from '../../../hooks/useTheme';
 import { colors } from '../../../theme/tokens';
 

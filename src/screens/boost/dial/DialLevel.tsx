@@ -12,9 +12,9 @@ import { G, type Linecap } from 'react-native-svg';
 import { DialLayer } from './DialLayer';
 import { createArcPath, createTicksPath, RING_WIDTH } from './dialLayout';
 import { AnimatedPath } from '../../../components/AnimatedPath';
-import { getDialPoint, RING_RADIUS } from '../../../domain/dial';
-import { BOOST_RANGE, UNITY_PERCENT } from '../../../domain/gain';
 import { clamp } from '../../../domain/math';
+import { getDialPoint, RING_RADIUS } from '../../../domain/sound/dial';
+import { BOOST_RANGE, UNITY_PERCENT } from '../../../domain/sound/gain';
 import { useTheme } from '../../../hooks/useTheme';
 import { applyAlpha, colors, radii } from '../../../theme/tokens';
 

@@ -7,8 +7,8 @@ import { DialLayer } from './DialLayer';
 import { createRadialPath } from './dialLayout';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { getDialAngleDegrees, getDialPoint } from '../../../domain/dial';
-import { BOOST_RANGE } from '../../../domain/gain';
+import { getDialAngleDegrees, getDialPoint } from '../../../domain/sound/dial';
+import { BOOST_RANGE } from '../../../domain/sound/gain';
 import { colors } from '../../../theme/tokens';
 
 const SCALE_PERCENTS = [0, 50, 100, 150, 200];

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OutputMeter } from './OutputMeter';
 import { Text } from '../../../components/Text';
-import { UNITY_PERCENT } from '../../../domain/gain';
 import { convertGainToDb } from '../../../domain/math';
+import { UNITY_PERCENT } from '../../../domain/sound/gain';
 import { formatSignedDecimal } from '../../../i18n/format';
 import { colors, spacing } from '../../../theme/tokens';
 

@@ -6,7 +6,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
-import { countLitSegments, METER_SEGMENT_COUNT } from '../../../domain/outputMeter';
+import { countLitSegments, METER_SEGMENT_COUNT } from '../../../domain/sound/outputMeter';
 import { useIsAnimating } from '../../../hooks/useIsAnimating';
 import { useSpectrum } from '../../../hooks/useSpectrum';
 import { useTheme } from '../../../hooks/useTheme';

@@ -1,5 +1,10 @@
 // The dial is drawn in a square of DIAL_SIZE units around the origin, and then scaled to fit.
-import { getDialAngleDegrees, getDialPoint, type Point, RING_RADIUS } from '../../../domain/dial';
+import {
+  getDialAngleDegrees,
+  getDialPoint,
+  type Point,
+  RING_RADIUS,
+} from '../../../domain/sound/dial';
 
 export const DIAL_SIZE = 320;
 export const FACE_RADIUS = 92;

@@ -11,7 +11,7 @@ import {
   moveDialDrag,
   type Point,
   startDialDrag,
-} from '../../../domain/dial';
+} from '../../../domain/sound/dial';
 
 /** Shorter than Android's scroll slop, so that a drag on the ring starts before the page scrolls. */
 const ACTIVATION_DISTANCE = 4;

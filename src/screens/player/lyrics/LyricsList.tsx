@@ -4,7 +4,7 @@ import { type ReactNode, useCallback } from 'react';
 import { LyricsListItem } from './LyricsListItem';
 import { useAutoScroll } from './useAutoScroll';
 import { findCurrentRowIndex, type LyricRow } from '../../../domain/lyricsRows';
-import { getPositionMs, type PositionSnapshot } from '../../../domain/playback';
+import { getPositionMs, type PositionSnapshot } from '../../../domain/player/playback';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { usePlaybackStore } from '../../../hooks/useStores';
 import { useTimedValue } from '../useTimedValue';

@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from '../../../../test/renderApp';
-import { renderLyrics, renderPlayer } from '../../../../test/renderPlayer';
+import { advanceTime, pressControl } from '../../../../test/helpers/renderApp';
+import { renderLyrics, renderPlayer } from '../../../../test/helpers/renderPlayer';
 
 jest.useFakeTimers();
 

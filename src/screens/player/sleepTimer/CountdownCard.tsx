@@ -6,7 +6,7 @@ import { useCountdownText } from './useCountdownText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import type { RunningSleepTimer } from '../../../domain/sleepTimer';
+import type { RunningSleepTimer } from '../../../domain/player/sleepTimer';
 import { useSleepTimerStore } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 import { colors, spacing } from '../../../theme/tokens';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { SheetSection } from '../../../components/sheet/SheetSection';
 import { SheetTextField } from '../../../components/sheet/SheetTextField';
-import { parseSleepMinutes, SLEEP_MINUTES_RANGE } from '../../../domain/sleepTimer';
+import { parseSleepMinutes, SLEEP_MINUTES_RANGE } from '../../../domain/player/sleepTimer';
 
 interface CustomMinutesFormProps {
   onSubmit(minutes: number): void;

@@ -5,7 +5,7 @@ import { SleepTimerSheet } from './SleepTimerSheet';
 import { useCountdownText } from './useCountdownText';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
-import type { RunningSleepTimer } from '../../../domain/sleepTimer';
+import type { RunningSleepTimer } from '../../../domain/player/sleepTimer';
 import { useSleepTimerStore } from '../../../hooks/useStores';
 
 interface CountdownChipProps {

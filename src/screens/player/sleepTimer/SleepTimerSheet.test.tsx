@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from '../../../../test/renderApp';
-import { renderPlayer } from '../../../../test/renderPlayer';
+import { advanceTime, pressControl } from '../../../../test/helpers/renderApp';
+import { renderPlayer } from '../../../../test/helpers/renderPlayer';
 
 jest.useFakeTimers();
 

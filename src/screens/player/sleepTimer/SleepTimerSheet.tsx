@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/sheet/Sheet';
 import { SheetOption } from '../../../components/sheet/SheetOption';
 import { SheetSection } from '../../../components/sheet/SheetSection';
 import { Text } from '../../../components/Text';
-import { SLEEP_MINUTE_CHOICES, type SleepTimer } from '../../../domain/sleepTimer';
+import { SLEEP_MINUTE_CHOICES, type SleepTimer } from '../../../domain/player/sleepTimer';
 import { useSleepTimerStore } from '../../../hooks/useStores';
 import { colors, spacing } from '../../../theme/tokens';
 

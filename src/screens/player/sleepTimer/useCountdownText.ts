@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
 import { formatDuration } from '../../../domain/duration';
-import type { PositionSnapshot } from '../../../domain/playback';
-import { getRemainingMs, type RunningSleepTimer } from '../../../domain/sleepTimer';
+import type { PositionSnapshot } from '../../../domain/player/playback';
+import { getRemainingMs, type RunningSleepTimer } from '../../../domain/player/sleepTimer';
 import { useTimedValue } from '../useTimedValue';
 
 /** Returns the formatted time until `timer` fires, rounded up to a whole second. */

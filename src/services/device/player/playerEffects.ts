@@ -1,8 +1,11 @@
 import type { EnqueueCommand } from './commandQueue';
 import type { PlayerVolume } from './playerVolume';
 import PlayerEffectsModule from '../../../../modules/ampdeck-audio/src/PlayerEffectsModule';
-import { computeEffectParameters, type EffectParameters } from '../../../domain/effectParameters';
-import { FLAT_EQUALIZER } from '../../../domain/equalizer';
+import {
+  computeEffectParameters,
+  type EffectParameters,
+} from '../../../domain/sound/effectParameters';
+import { FLAT_EQUALIZER } from '../../../domain/sound/equalizer';
 import type { AudioEngine } from '../../audioEngine';
 import type { RouteTracker } from '../routeTracker';
 
