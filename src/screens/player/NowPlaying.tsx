@@ -31,8 +31,6 @@ export function NowPlaying({ track }: { track: Track }): ReactNode {
   const [showsLyrics, setShowsLyrics] = useState(false);
   useBackInterceptor(showsLyrics && isFocused, () => setShowsLyrics(false));
 
-  const header = <PlayerHeader track={track} />;
-  const summary = showsLyrics ? <LyricsTrackCard track={track} /> : <TrackTitle track={track} />;
   const content = (
     <MeasuredView>
       {(layout) =>
@@ -48,34 +46,23 @@ export function NowPlaying({ track }: { track: Track }): ReactNode {
       }
     </MeasuredView>
   );
-  const controls = (
-    <PlayerControls
-      track={track}
-      showsLyrics={showsLyrics}
-      onToggleLyrics={() => setShowsLyrics(!showsLyrics)}
-    />
-  );
 
-  if (isLandscape) {
-    return (
-      <View style={styles.panes}>
-        {content}
-        <View style={styles.controlPane}>
-          {header}
-          {summary}
-          {controls}
-        </View>
-      </View>
-    );
-  }
+  // Only `content` changes its parent, so a rotation unmounts no component that holds a sheet.
   return (
-    <>
-      {header}
-      {showsLyrics && summary}
-      {content}
-      {!showsLyrics && summary}
-      {controls}
-    </>
+    <View style={styles.panes}>
+      {isLandscape && content}
+      <View style={[styles.controlPane, isLandscape && styles.landscapeControlPane]}>
+        <PlayerHeader track={track} />
+        {showsLyrics && <LyricsTrackCard track={track} />}
+        {!isLandscape && content}
+        {!showsLyrics && <TrackTitle track={track} />}
+        <PlayerControls
+          track={track}
+          showsLyrics={showsLyrics}
+          onToggleLyrics={() => setShowsLyrics(!showsLyrics)}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -83,5 +70,6 @@ const styles = StyleSheet.create({
   lyrics: { flex: 1 },
   deck: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   panes: { flex: 1, flexDirection: 'row' },
-  controlPane: { flex: 1, minWidth: MIN_CONTROL_PANE_WIDTH, justifyContent: 'space-evenly' },
+  controlPane: { flex: 1 },
+  landscapeControlPane: { minWidth: MIN_CONTROL_PANE_WIDTH, justifyContent: 'space-evenly' },
 });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createTestApp } from '../../../test/helpers/createTestApp';
 import { advanceTime, dragSlider, pressControl, renderApp } from '../../../test/helpers/renderApp';
-import { renderPlayer } from '../../../test/helpers/renderPlayer';
+import { renderLyrics, renderPlayer } from '../../../test/helpers/renderPlayer';
 
 jest.useFakeTimers();
 
@@ -32,6 +33,25 @@ test('Repeat cycles through off, all and one', async () => {
   await renderPlayer();
   for (const name of ['Repeat off', 'Repeat all', 'Repeat one']) await pressControl(name);
   expect(screen.getByRole('button', { name: 'Repeat off' })).not.toBeSelected();
+});
+
+describe('a rotation', () => {
+  const portrait = Dimensions.get('window');
+  const landscape = { ...portrait, width: portrait.height, height: portrait.width };
+
+  afterEach(() => act(async () => Dimensions.set({ window: portrait })));
+
+  test.each([
+    ['Sleep timer', 'End of track'],
+    [/^More options/, 'Play next'],
+    ['Lyrics options', 'Replace lyrics'],
+  ])('keeps the sheet of the %s button open', async (buttonName, optionLabel) => {
+    await renderLyrics('[00:01.00]First line');
+    await pressControl(buttonName);
+    act(() => Dimensions.set({ window: landscape }));
+    await advanceTime(1000);
+    expect(screen.getByText(optionLabel)).toBeOnTheScreen();
+  });
 });
 
 describe('the seek bar', () => {
