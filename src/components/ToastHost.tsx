@@ -4,10 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
 import { Toast } from './Toast';
-import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useStores } from '../hooks/useStores';
 import type { Toast as ToastContent } from '../store/toastStore';
-import { sizes, spacing } from '../theme/tokens';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
@@ -28,10 +26,9 @@ function presentToast({ type, message, action }: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Presents the toasts that the stores request, above the mini player. */
+/** Presents the stores' toasts over the header, because the primary controls are all below it. */
 export function ToastHost(): ReactNode {
   const { toasts } = useStores();
-  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
 
   useEffect(
@@ -39,12 +36,5 @@ export function ToastHost(): ReactNode {
     [toasts],
   );
 
-  const barsHeight = isLandscape ? 0 : sizes.tabBar + sizes.miniPlayer;
-  return (
-    <Toaster
-      position="bottom-center"
-      offset={insets.bottom + barsHeight + spacing.sm}
-      visibleToasts={1}
-    />
-  );
+  return <Toaster position="top-center" offset={insets.top} visibleToasts={1} />;
 }
