@@ -7,6 +7,8 @@ import { fonts, type TextVariant, typography } from '../theme/typography';
 const LARGE_FONT_SIZE = 18;
 
 interface TextProps extends NativeTextProps {
+  /** React Native ignores it on text; use `accessibilityLiveRegion`. */
+  'aria-live'?: never;
   variant?: TextVariant;
   /** Overrides the variant's weight. */
   weight?: keyof typeof fonts;

@@ -4,6 +4,7 @@ import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTheme } from '../../hooks/useTheme';
 import { applyAlpha, colors, radii, sizes, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
@@ -35,6 +36,7 @@ export function SheetTextField({
   ...inputProps
 }: SheetTextFieldProps): ReactNode {
   const { accent } = useTheme();
+  const isLandscape = useIsLandscape();
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   const hasSheetOpened = useHasSheetOpened();
 
@@ -55,12 +57,13 @@ export function SheetTextField({
         cursorColor={accent}
         selectionColor={applyAlpha(accent, 0.4)}
         returnKeyType="done"
-        submitBehavior="submit"
+        // In landscape Android's keyboard is full screen, and would hide `errorMessage`.
+        submitBehavior={isLandscape ? 'blurAndSubmit' : 'submit'}
         style={[styles.input, { borderColor }]}
         {...inputProps}
       />
       {errorMessage !== null && (
-        <Text variant="label" color={colors.danger} role="alert" aria-live="polite">
+        <Text variant="label" color={colors.danger} role="alert" accessibilityLiveRegion="polite">
           {errorMessage}
         </Text>
       )}

@@ -27,7 +27,7 @@ export function Note({
         variant="secondary"
         weight="medium"
         color={color}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.message}
       >
         {message}

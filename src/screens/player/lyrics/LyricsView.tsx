@@ -30,7 +30,8 @@ export function LyricsView({ track, height }: { track: Track; height: number }):
     case 'loading':
       return (
         <ActivityIndicator
-          aria-label={t('lyrics.loading')}
+          // React Native ignores aria-label on this component.
+          accessibilityLabel={t('lyrics.loading')}
           size="large"
           color={accent}
           style={styles.spinner}
