@@ -51,6 +51,8 @@ export function SheetPanel({ isOpen, onClose, title, children }: SheetProps): Re
     <View
       role="dialog"
       aria-hidden={!isOpen}
+      // Android would flatten this view only while open, and reparent its children on closing.
+      collapsable={false}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
