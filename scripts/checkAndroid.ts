@@ -4,6 +4,7 @@ import { checkBindings } from './android/checkBindings';
 import { checkBundle } from './android/checkBundle';
 import { checkLinking } from './android/checkLinking';
 import { checkManifest } from './android/checkManifest';
+import { checkWorklets } from './android/checkWorklets';
 import { CommandError, runCommand } from './commandError';
 
 /** Each check returns a description of every problem that it finds. */
@@ -11,6 +12,7 @@ const CHECKS: Record<string, () => string[] | Promise<string[]>> = {
   bindings: checkBindings,
   linking: checkLinking,
   manifest: checkManifest,
+  worklets: checkWorklets,
   bundle: checkBundle,
 };
 
