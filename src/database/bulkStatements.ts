@@ -4,24 +4,10 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
-
-interface JsonStatement {
-  run(values: { json: string }): unknown;
-}
+import { prepareLazily } from './prepareLazily';
+import { createOverwriteClause } from './prepareUpsert';
 
 const JSON_ELEMENTS = sql`json_each(${sql.placeholder('json')})`;
-
-/** Prepares the statement at its first use, so that it does not delay the launch. */
-function createJsonRunner(
-  prepareStatement: () => JsonStatement,
-): (elements: readonly unknown[]) => void {
-  let statement: JsonStatement | undefined;
-  return (elements) => {
-    if (elements.length === 0) return;
-    statement ??= prepareStatement();
-    statement.run({ json: JSON.stringify(elements) });
-  };
-}
 
 /** Prepares one atomic statement that inserts rows, or updates those with the same `primaryKey`. */
 export function prepareBulkUpsert<Table extends SQLiteTable>(
@@ -30,21 +16,20 @@ export function prepareBulkUpsert<Table extends SQLiteTable>(
   primaryKey: SQLiteColumn,
 ): (rows: readonly Table['$inferSelect'][]) => void {
   const columns = Object.entries(getTableColumns(table));
-  const runStatement = createJsonRunner(() => {
+  const runStatement = prepareLazily(() => {
     const values = columns.map((_column, index) => `value ->> '$[${index}]'`).join(', ');
     // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
     const source = sql`select ${sql.raw(values)} from ${JSON_ELEMENTS} where true`;
-    const updates = columns
-      .filter(([, column]) => column !== primaryKey)
-      .map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
     return database
       .insert(table)
       .select(source)
-      .onConflictDoUpdate({ target: primaryKey, set: Object.fromEntries(updates) })
+      .onConflictDoUpdate(createOverwriteClause(table, primaryKey))
       .prepare();
   });
   const getValues = (row: Record<string, unknown>): unknown[] => columns.map(([key]) => row[key]);
-  return (rows) => runStatement(rows.map(getValues));
+  return (rows) => {
+    if (rows.length > 0) runStatement({ json: JSON.stringify(rows.map(getValues)) });
+  };
 }
 
 /** Prepares one atomic statement that deletes rows by `primaryKey`. */
@@ -54,5 +39,8 @@ export function prepareBulkDelete(
   primaryKey: SQLiteColumn,
 ): (keys: readonly (string | number)[]) => void {
   const condition = sql`${primaryKey} in (select value from ${JSON_ELEMENTS})`;
-  return createJsonRunner(() => database.delete(table).where(condition).prepare());
+  const runStatement = prepareLazily(() => database.delete(table).where(condition).prepare());
+  return (keys) => {
+    if (keys.length > 0) runStatement({ json: JSON.stringify(keys) });
+  };
 }

@@ -1,26 +1,35 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable, SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
+import { prepareLazily } from './prepareLazily';
 
-/**
- * Prepares a statement that inserts a complete row, or updates the row with the same `primaryKey`.
- * Frequent writes reuse one statement because Drizzle's Expo driver never finalizes statements.
- */
+/** Returns the ON CONFLICT clause that overwrites every column of `table` but `primaryKey`. */
+export function createOverwriteClause<Table extends SQLiteTable>(
+  table: Table,
+  primaryKey: SQLiteColumn,
+): { target: SQLiteColumn; set: SQLiteUpdateSetSource<Table> } {
+  const updates = Object.entries(getTableColumns(table))
+    .filter(([, column]) => column !== primaryKey)
+    .map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
+  return { target: primaryKey, set: Object.fromEntries(updates) };
+}
+
+/** Prepares a statement that inserts a complete row, or updates the row with the same `primaryKey`. */
 export function prepareUpsert<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   primaryKey: SQLiteColumn,
 ): (row: Table['$inferSelect']) => void {
-  const columns = Object.entries(getTableColumns(table));
-  const placeholders = columns.map(([key]) => [key, sql.placeholder(key)]);
-  const updates = columns.map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]);
-  const statement = database
-    .insert(table)
-    .values(Object.fromEntries(placeholders))
-    .onConflictDoUpdate({ target: primaryKey, set: Object.fromEntries(updates) })
-    .prepare();
-  return (row) => {
-    statement.run(row);
-  };
+  return prepareLazily(() => {
+    const placeholders = Object.keys(getTableColumns(table)).map((key) => [
+      key,
+      sql.placeholder(key),
+    ]);
+    return database
+      .insert(table)
+      .values(Object.fromEntries(placeholders))
+      .onConflictDoUpdate(createOverwriteClause(table, primaryKey))
+      .prepare();
+  });
 }
