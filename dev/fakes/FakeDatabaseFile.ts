@@ -18,6 +18,8 @@ export class FakeDatabaseFile {
   async openDatabase(): Promise<Database> {
     if (this.isOpenFailing) throw new Error('SQLITE_CANTOPEN: unable to open database file');
     const sqlJs = await initSqlJs();
+    // Drizzle's sql.js driver decodes a blob as text unless it is an instance of a global Buffer.
+    if (!('Buffer' in globalThis)) Object.assign(globalThis, { Buffer: Uint8Array });
     this.client ??= new sqlJs.Database(this.initialBytes);
     const database = drizzle(this.client, { logger: { logQuery: (sql) => this.checkWrite(sql) } });
     await migrateDatabase(database);
