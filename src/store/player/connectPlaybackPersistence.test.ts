@@ -41,3 +41,27 @@ test('a minute of playback across a track change writes four checkpoints and no 
   await jest.advanceTimersByTimeAsync(60_000);
   expect(writeStatements).toEqual(Array(4).fill(expect.stringContaining('into "playback_state"')));
 });
+
+describe('with full storage', () => {
+  async function createFailingApp() {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const app = await createPlayingApp();
+    app.services.databaseFile.isWriteFailing = true;
+    return app;
+  }
+
+  test('a minute of playback shows one toast', async () => {
+    const { toasts } = await createFailingApp();
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(toasts).toHaveLength(1);
+  });
+
+  test('an unsaved queue is stored by the first checkpoint that succeeds', async () => {
+    const { services, playTracks, trackIds, restartApp } = await createFailingApp();
+    playTracks([trackIds[2]]);
+    services.databaseFile.isWriteFailing = false;
+    await jest.advanceTimersByTimeAsync(15_000);
+    const { getSummary } = await restartApp();
+    expect(getSummary()).toMatchObject({ title: 'Northbound', positionMs: 15_000 });
+  });
+});
