@@ -1,5 +1,5 @@
 import { createSoundApp } from '../../../test/helpers/createSoundApp';
-import { WIRED_HEADSET } from '../../../test/helpers/outputDevices';
+import { BLUETOOTH_DEVICE, WIRED_HEADSET } from '../../../test/helpers/outputDevices';
 
 const getLevels = ({ systemLevels }) => systemLevels.getState().levels;
 
@@ -45,4 +45,14 @@ test('the media level is lowered only once per connection', async () => {
   services.systemAudio.changeLevel('media', 15);
   engine.changeRoute({ ...WIRED_HEADSET });
   expect(getLevels(stores).media.index).toBe(15);
+});
+
+test('marking a Bluetooth speaker as earbuds lowers the media level to the limit', async () => {
+  const { stores, updateSettings, engine } = await createSoundApp();
+  const { setBluetoothSpeaker } = stores.profiles.getState();
+  engine.changeRoute(BLUETOOTH_DEVICE);
+  setBluetoothSpeaker(true);
+  updateSettings({ hearingProtection: true });
+  setBluetoothSpeaker(false);
+  expect(getLevels(stores).media.index).toBe(12);
 });

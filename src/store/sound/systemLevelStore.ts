@@ -50,7 +50,8 @@ export function createSystemLevelStore(
   systemAudio.onLevels((levels) => store.setState({ levels }));
   subscribeToResume(lifecycle, readLevels);
   profiles.subscribe((state, previous) => {
-    if (shallow(state.device, previous.device)) return;
+    const isSameRoute = state.activeProfile.route === previous.activeProfile.route;
+    if (isSameRoute && shallow(state.device, previous.device)) return;
     // Android keeps a separate media level for each output device.
     readLevels();
     applyHearingLimit();
