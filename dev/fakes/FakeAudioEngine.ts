@@ -17,6 +17,8 @@ export class FakeAudioEngine implements AudioEngine {
   readonly calls: { method: keyof AudioEngine; args: unknown[] }[] = [];
   /** Loading one of these URIs reports an error. */
   readonly unplayableUris = new Set<string>();
+  /** The length of the audio by URI, where it differs from the source's `durationMs`. */
+  readonly audioDurationsMs = new Map<string, number>();
   readonly effects: Partial<EffectParameters & GainSetting> = {};
   source: AudioSource | null = null;
   status: EngineStatus = 'paused';
@@ -144,8 +146,10 @@ export class FakeAudioEngine implements AudioEngine {
   }
 
   private advancePosition(): void {
+    if (!this.source) return;
+    const durationMs = this.audioDurationsMs.get(this.source.uri) ?? this.source.durationMs;
     this.positionMs += POSITION_INTERVAL_MS;
-    if (this.positionMs < (this.source?.durationMs ?? 0)) {
+    if (this.positionMs < durationMs) {
       this.events.position.emit(this.positionMs);
     } else {
       clearInterval(this.positionTimer);

@@ -101,18 +101,34 @@ export function moveEntry(queue: Queue, fromIndex: number, toIndex: number): Que
   return selectEntry({ ...queue, ...changes }, getCurrentEntry(queue)?.id);
 }
 
-/** When the current entry is removed, the next remaining one becomes current, or else the last. */
-export function removeEntries(queue: Queue, isRemoved: (entry: QueueEntry) => boolean): Queue {
+/**
+ * When the current entry is removed, the next remaining one becomes current. Without a next one,
+ * the last entry does, or the first with `isCyclic`.
+ */
+export function removeEntries(
+  queue: Queue,
+  isRemoved: (entry: QueueEntry) => boolean,
+  isCyclic = false,
+): Queue {
   if (!queue.entries.some(isRemoved)) return queue;
   const isRetained = (entry: QueueEntry): boolean => !isRemoved(entry);
   const entries = queue.entries.filter(isRetained);
   const precedingCount = getPlayOrder(queue).slice(0, queue.currentIndex).filter(isRetained).length;
+  const fallbackIndex = isCyclic ? 0 : Math.max(entries.length - 1, 0);
   return {
     entries,
     shuffledEntries: queue.shuffledEntries?.filter(isRetained) ?? null,
-    currentIndex: Math.max(0, Math.min(precedingCount, entries.length - 1)),
+    currentIndex: precedingCount < entries.length ? precedingCount : fallbackIndex,
     nextEntryId: queue.nextEntryId,
   };
+}
+
+/** Returns true when a removal took the current entry of `previous` and every entry after it. */
+export function isTailRemoved(previous: Queue, queue: Queue): boolean {
+  if (queue.entries.length >= previous.entries.length) return false;
+  const currentId = getCurrentEntry(queue)?.id;
+  const precedingEntries = getPlayOrder(previous).slice(0, previous.currentIndex);
+  return precedingEntries.some(({ id }) => id === currentId);
 }
 
 export type Direction = 1 | -1;

@@ -1,5 +1,5 @@
 import { clamp, type NumberRange } from '../math';
-import { getPositionMs, type PositionSnapshot } from './playback';
+import { getPositionMs, type PositionSnapshot, UNKNOWN_DURATION_MS } from './playback';
 
 export const SLEEP_MINUTE_CHOICES = [15, 30, 45, 60] as const;
 export const SLEEP_MINUTES_RANGE: NumberRange = { min: 1, max: 180, step: 1 };
@@ -25,7 +25,13 @@ export function getRemainingMs(
 ): number {
   if (timer.state !== 'running') return Infinity;
   if (timer.mode === 'minutes') return Math.max(timer.endsAt - nowMs, 0);
-  return position.durationMs - getPositionMs(position, nowMs);
+  return Math.max(position.durationMs - getPositionMs(position, nowMs), 0);
+}
+
+/** Returns false when no fade can precede the pause, because its time is not known. */
+export function hasKnownDeadline(timer: SleepTimer, { durationMs }: PositionSnapshot): boolean {
+  if (timer.state !== 'running') return false;
+  return timer.mode === 'minutes' || durationMs !== UNKNOWN_DURATION_MS;
 }
 
 /** Returns the volume multiplier. It is quadratic because a linear fade sounds abrupt at its end. */

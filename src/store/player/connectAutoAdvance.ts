@@ -1,11 +1,17 @@
 import type { PlaybackStore } from './playbackStore';
 import type { QueueStore } from './queueStore';
 import type { SleepTimerStore } from './sleepTimerStore';
-import { getCurrentEntry, getPlayOrder } from '../../domain/player/queue';
+import { type Direction, getCurrentEntry, getPlayOrder } from '../../domain/player/queue';
 import { i18n } from '../../i18n/i18n';
 import type { StoreContext } from '../storeContext';
 
 const MAX_CONSECUTIVE_FAILURES = 50;
+
+interface Failure {
+  entryId: number;
+  title: string;
+  positionMs: number;
+}
 
 interface Dependencies {
   queue: QueueStore;
@@ -18,16 +24,16 @@ export function connectAutoAdvance(
   { services: { audioEngine }, showToast }: StoreContext,
   { queue, playback, sleepTimer }: Dependencies,
 ): void {
-  const { getCurrentTrack, findPlayableIndex } = queue.getState();
-  const { skipToIndex, pause, stop } = playback.getState();
-  /** The title of each queue entry that has failed since audio last played, by entry id. */
-  const failedTitles = new Map<number, string>();
+  const { getCurrentTrack, findPlayableIndex, selectIndex } = queue.getState();
+  const { skipToIndex, seek, pause, stop } = playback.getState();
+  /** The queue entries that have failed since audio last played. */
+  let failures: Failure[] = [];
 
   function reportFailures(outcome: 'skipped' | 'failed'): void {
-    const [title] = failedTitles.values();
+    const title = failures[0]?.title;
     if (title === undefined) return;
-    const message = i18n.t(`common.playback.${outcome}`, { count: failedTitles.size, title });
-    failedTitles.clear();
+    const message = i18n.t(`common.playback.${outcome}`, { count: failures.length, title });
+    failures = [];
     showToast({ type: 'error', message });
   }
 
@@ -41,28 +47,38 @@ export function connectAutoAdvance(
     skipToIndex(nextIndex ?? currentIndex);
   }
 
-  function findUntriedIndex(): number | null {
-    const index = findPlayableIndex(
-      playback.getState().direction,
-      queue.getState().repeat === 'all',
+  /** Returns false when no entry in `direction` is left to try. */
+  function skipToUntriedEntry(direction: Direction): boolean {
+    if (failures.length >= MAX_CONSECUTIVE_FAILURES) return false;
+    const failedEntryIds = failures.map(({ entryId }) => entryId);
+    const index = findPlayableIndex(direction, queue.getState().repeat === 'all', failedEntryIds);
+    if (index !== null) skipToIndex(index, direction);
+    return index !== null;
+  }
+
+  /** Retains the user's position when the cause is temporary, such as a revoked permission. */
+  function returnToFirstFailure(): void {
+    const [failure] = failures;
+    const index = getPlayOrder(queue.getState().queue).findIndex(
+      ({ id }) => id === failure?.entryId,
     );
-    const entry = index === null ? undefined : getPlayOrder(queue.getState().queue)[index];
-    return entry && !failedTitles.has(entry.id) ? index : null;
+    if (!failure || index === -1) return;
+    selectIndex(index);
+    seek(failure.positionMs);
   }
 
   function handleError(): void {
     const entry = getCurrentEntry(queue.getState().queue);
     const track = getCurrentTrack();
+    const { status, direction, position } = playback.getState();
     // A track that fails while paused is loaded again, and skipped, when the user presses play.
-    if (!entry || !track || playback.getState().status !== 'playing') return;
-    failedTitles.set(entry.id, track.title);
-    const nextIndex = findUntriedIndex();
-    if (nextIndex !== null && failedTitles.size < MAX_CONSECUTIVE_FAILURES) {
-      skipToIndex(nextIndex, playback.getState().direction);
-    } else {
-      stop();
-      reportFailures('failed');
-    }
+    if (!entry || !track || status !== 'playing') return;
+    failures.push({ entryId: entry.id, title: track.title, positionMs: position.positionMs });
+    const isSkippingBackward = direction === -1 && position.positionMs === 0;
+    if ((isSkippingBackward && skipToUntriedEntry(-1)) || skipToUntriedEntry(1)) return;
+    returnToFirstFailure();
+    stop();
+    reportFailures('failed');
   }
 
   audioEngine.onEnded(handleEnded);

@@ -76,6 +76,19 @@ test('removing the current entry plays the next one', async () => {
   expect(engine).toMatchObject({ status: 'playing', source: { title: 'Copper Sky' } });
 });
 
+test.each([
+  { repeat: 'off', title: 'Copper Sky', status: 'paused' },
+  { repeat: 'all', title: 'Afterglow', status: 'playing' },
+])(
+  'with repeat $repeat, removing the playing last entry leaves $title $status',
+  async ({ repeat, title, status }) => {
+    const { engine, removeEntry, stores } = await createPlayingApp(2);
+    stores.queue.setState({ repeat });
+    removeEntry(stores.queue.getState().queue.entries[2].id);
+    expect(engine).toMatchObject({ status, source: { title } });
+  },
+);
+
 test('emptying the queue stops playback', async () => {
   const { engine, removeEntry, stores, getSummary } = await createPlayingApp();
   stores.queue.getState().queue.entries.forEach((entry) => removeEntry(entry.id));

@@ -3,15 +3,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { QueueOptions, QueueStore } from './queueStore';
 import type { StoreContext } from '../storeContext';
 import { createTrackLoader } from './trackLoader';
-import { clamp } from '../../domain/math';
 import {
+  clampPositionMs,
   getPositionMs,
   type PlaybackStatus,
   type PositionSnapshot,
   RESTART_THRESHOLD_MS,
   updateSnapshot,
+  verifyDurationMs,
 } from '../../domain/player/playback';
-import { type Direction, getCurrentEntry } from '../../domain/player/queue';
+import { type Direction, getCurrentEntry, isTailRemoved } from '../../domain/player/queue';
 import type { TrackId } from '../../domain/track';
 import type { ArtworkStore } from '../library/artworkStore';
 
@@ -60,7 +61,6 @@ export function createPlaybackStore(
     isSuspended: false,
     playTracks(trackIds, options) {
       if (trackIds.length === 0) return;
-      set({ direction: 1 });
       replaceQueue(trackIds, options);
       get().play();
     },
@@ -85,7 +85,7 @@ export function createPlaybackStore(
     },
     seek(requestedMs) {
       get().restorePlayback();
-      const positionMs = clamp(requestedMs, 0, get().position.durationMs);
+      const positionMs = clampPositionMs(requestedMs, get().position.durationMs);
       updatePlayback({ positionMs });
       if (loader.isLoaded()) audioEngine.seek(positionMs);
     },
@@ -122,12 +122,12 @@ export function createPlaybackStore(
   function loadStoredPosition(): PositionSnapshot {
     const { currentEntryId, positionMs } = repo.playback.loadCheckpoint();
     const isSameEntry = currentEntryId === getCurrentEntry(queue.getState().queue)?.id;
-    return {
-      positionMs: isSameEntry ? positionMs : 0,
-      durationMs: getCurrentTrack()?.durationMs ?? 0,
-      timestampMs: Date.now(),
-      isAdvancing: false,
-    };
+    return createSnapshot(isSameEntry ? positionMs : 0);
+  }
+
+  function createSnapshot(positionMs: number): PositionSnapshot {
+    const durationMs = verifyDurationMs(getCurrentTrack()?.durationMs ?? 0, positionMs);
+    return { positionMs, durationMs, timestampMs: Date.now(), isAdvancing: false };
   }
 
   function updatePlayback(changes: Partial<PositionSnapshot>, status?: PlaybackStatus): void {
@@ -140,18 +140,22 @@ export function createPlaybackStore(
   function loadCurrentTrack(positionMs: number): void {
     store.getState().restorePlayback();
     const track = getCurrentTrack();
-    updatePlayback({ positionMs, durationMs: track?.durationMs ?? 0, isAdvancing: false });
+    updatePlayback(createSnapshot(positionMs));
     if (track) loader.loadTrack(track, positionMs);
     else store.getState().stop();
   }
 
   queue.subscribe((state, previous) => {
-    if (getCurrentEntry(state.queue)?.id !== getCurrentEntry(previous.queue)?.id) {
-      loadCurrentTrack(0);
-    }
+    if (getCurrentEntry(state.queue)?.id === getCurrentEntry(previous.queue)?.id) return;
+    if (state.queue.entries !== previous.queue.entries) store.setState({ direction: 1 });
+    const hasQueueEnded = state.repeat !== 'all' && isTailRemoved(previous.queue, state.queue);
+    if (hasQueueEnded) void store.getState().pause();
+    loadCurrentTrack(0);
   });
   audioEngine.onPosition((positionMs) => {
-    if (loader.isLoaded()) updatePlayback({ positionMs });
+    if (!loader.isLoaded()) return;
+    const durationMs = verifyDurationMs(store.getState().position.durationMs, positionMs);
+    updatePlayback({ positionMs, durationMs });
   });
   audioEngine.onStatus((engineStatus) => {
     if (!loader.isLoaded()) return;

@@ -11,6 +11,7 @@ import {
   isShuffled,
   moveEntry,
   type Queue,
+  type QueueEntry,
   removeEntries,
   replaceTracks,
   shuffleQueue,
@@ -32,7 +33,11 @@ interface QueueState {
   repeat: RepeatMode;
   getCurrentTrack(): Track | undefined;
   /** Returns the index of the nearest entry whose storage volume is mounted. */
-  findPlayableIndex(direction: Direction, isCyclic: boolean): number | null;
+  findPlayableIndex(
+    direction: Direction,
+    isCyclic: boolean,
+    excludedEntryIds?: readonly number[],
+  ): number | null;
   replaceQueue(trackIds: readonly TrackId[], options?: QueueOptions): void;
   selectIndex(index: number): void;
   playNext(trackIds: readonly TrackId[]): void;
@@ -50,17 +55,22 @@ export function createQueueStore(
   { library }: { library: LibraryStore },
 ): QueueStore {
   const getTrack = (trackId: TrackId): Track | undefined => library.getState().getTrack(trackId);
+  const isTrackDeleted = ({ trackId }: QueueEntry): boolean => !getTrack(trackId);
 
   const store: QueueStore = createStore((set, get) => ({
-    queue: removeDeletedTracks(repo.playback.loadQueue()),
+    queue: removeEntries(repo.playback.loadQueue(), isTrackDeleted),
     repeat: repo.playback.loadCheckpoint().repeat,
     getCurrentTrack() {
       const entry = getCurrentEntry(get().queue);
       return entry && getTrack(entry.trackId);
     },
-    findPlayableIndex: (direction, isCyclic) =>
-      findAdjacentIndex(get().queue, direction, isCyclic, ({ trackId }) =>
-        Boolean(getTrack(trackId)?.isAvailable),
+    findPlayableIndex: (direction, isCyclic, excludedEntryIds = []) =>
+      findAdjacentIndex(
+        get().queue,
+        direction,
+        isCyclic,
+        ({ id, trackId }) =>
+          Boolean(getTrack(trackId)?.isAvailable) && !excludedEntryIds.includes(id),
       ),
     replaceQueue(trackIds, { startIndex, shuffle = isShuffled(get().queue) } = {}) {
       const defaultIndex = shuffle ? Math.floor(Math.random() * trackIds.length) : 0;
@@ -71,8 +81,7 @@ export function createQueueStore(
     playNext: (trackIds) => set({ queue: insertAfterCurrent(get().queue, trackIds) }),
     addToQueue: (trackIds) => set({ queue: appendTracks(get().queue, trackIds) }),
     moveEntry: (fromIndex, toIndex) => set({ queue: moveEntry(get().queue, fromIndex, toIndex) }),
-    removeEntry: (entryId) =>
-      set({ queue: removeEntries(get().queue, ({ id }) => id === entryId) }),
+    removeEntry: (entryId) => removeMatchingEntries(({ id }) => id === entryId),
     toggleShuffle() {
       const { queue } = get();
       set({ queue: isShuffled(queue) ? unshuffleQueue(queue) : shuffleQueue(queue, Math.random) });
@@ -80,8 +89,9 @@ export function createQueueStore(
     cycleRepeatMode: () => set({ repeat: NEXT_REPEAT_MODE[get().repeat] }),
   }));
 
-  function removeDeletedTracks(queue: Queue): Queue {
-    return removeEntries(queue, ({ trackId }) => !getTrack(trackId));
+  function removeMatchingEntries(isMatch: (entry: QueueEntry) => boolean): void {
+    const { queue, repeat } = store.getState();
+    store.setState({ queue: removeEntries(queue, isMatch, repeat === 'all') });
   }
 
   function redirectEntries(copyIds: CopyIds): void {
@@ -94,8 +104,7 @@ export function createQueueStore(
 
   library.subscribe((state, previous) => {
     if (state.copyIds !== previous.copyIds) redirectEntries(state.copyIds);
-    if (state.deletedTrackIds === previous.deletedTrackIds) return;
-    store.setState(({ queue }) => ({ queue: removeDeletedTracks(queue) }));
+    if (state.deletedTrackIds !== previous.deletedTrackIds) removeMatchingEntries(isTrackDeleted);
   });
   return store;
 }

@@ -88,3 +88,10 @@ test('seeking back from the end-of-track fade restores the level', async () => {
   seek(60_000);
   expect(engine.fadeLevel).toBe(1);
 });
+
+test('stopping playback cancels an end-of-track timer', async () => {
+  const { stores, startEndOfTrackTimer, stop } = await createPlayingApp();
+  startEndOfTrackTimer();
+  stop();
+  expect(stores.sleepTimer.getState().timer.state).toBe('idle');
+});

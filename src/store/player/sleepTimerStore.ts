@@ -5,6 +5,7 @@ import { snapToRange } from '../../domain/math';
 import {
   getFadeLevel,
   getRemainingMs,
+  hasKnownDeadline,
   SLEEP_MINUTES_RANGE,
   type SleepTimer,
 } from '../../domain/player/sleepTimer';
@@ -66,8 +67,9 @@ export function createSleepTimerStore(
     const { timer } = store.getState();
     // The level is restored only after the pause.
     if (timer.state === 'fired') return;
-    const remainingMs = getRemainingMs(timer, playback.getState().position, Date.now());
-    const level = getFadeLevel(remainingMs - POSITION_INTERVAL_MS);
+    const { position } = playback.getState();
+    const remainingMs = getRemainingMs(timer, position, Date.now()) - POSITION_INTERVAL_MS;
+    const level = hasKnownDeadline(timer, position) ? getFadeLevel(remainingMs) : 1;
     if (level === fadeLevel) return;
     audioEngine.setFade(level, level > fadeLevel ? AUTOMATIC_RAMP_MS : POSITION_INTERVAL_MS);
     fadeLevel = level;
@@ -75,7 +77,9 @@ export function createSleepTimerStore(
 
   playback.subscribe((state, previous) => {
     const { timer } = store.getState();
-    if (timer.state !== 'running' || state.status !== 'playing') return;
+    if (timer.state !== 'running') return;
+    if (timer.mode === 'endOfTrack' && state.status === 'stopped') setTimer({ state: 'idle' });
+    if (state.status !== 'playing') return;
     if (timer.mode === 'endOfTrack' || Date.now() < timer.endsAt) updateFade();
     else if (previous.status === 'playing') void fireTimer();
     // The deadline passed while paused and Android had suspended the timeout.
