@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
 
+import { emulateFontScale } from './emulateFontScale';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { FakeAudibleEngine } from './fakes/FakeAudibleEngine';
 import { FakeBrowserFileStore } from './fakes/FakeBrowserFileStore';
@@ -26,6 +27,9 @@ declare global {
 // The bottom sheet's text input calls this function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+const fontScale = new URLSearchParams(location.search).get('fontScale');
+if (fontScale !== null) emulateFontScale(Number(fontScale));
+
 const services = createFakeServices({
   audioEngine: new FakeAudibleEngine(),
   databaseFile: new FakeDatabaseFile(loadDatabaseBytes()),
@@ -37,7 +41,11 @@ addSampleLyrics(services);
 loadFiles(services);
 window.configureServices?.(services);
 
-window.addEventListener('pagehide', () => savePreviewData(services));
+window.addEventListener('pagehide', () => {
+  // This event precedes visibilitychange, which would store the playback position too late.
+  services.appHost.setForeground(false);
+  savePreviewData(services);
+});
 window.addEventListener('keyup', ({ key }) => key === 'Escape' && services.appHost.pressBack());
 document.addEventListener('visibilitychange', () =>
   services.appHost.setForeground(!document.hidden),

@@ -7,6 +7,7 @@ import {
   type AudioSource,
   type EngineStatus,
   type GainSetting,
+  type PlaybackProgress,
   POSITION_INTERVAL_MS,
   type RemoteCommand,
 } from '../../src/services/audioEngine';
@@ -31,7 +32,7 @@ export class FakeAudioEngine implements AudioEngine {
   private positionTimer: ReturnType<typeof setInterval> | undefined;
 
   readonly events = {
-    position: createEmitter<number>(),
+    position: createEmitter<PlaybackProgress>(),
     status: createEmitter<EngineStatus>(),
     ended: createEmitter(),
     error: createEmitter(),
@@ -150,7 +151,7 @@ export class FakeAudioEngine implements AudioEngine {
     const durationMs = this.audioDurationsMs.get(this.source.uri) ?? this.source.durationMs;
     this.positionMs += POSITION_INTERVAL_MS;
     if (this.positionMs < durationMs) {
-      this.events.position.emit(this.positionMs);
+      this.events.position.emit({ positionMs: this.positionMs, durationMs });
     } else {
       clearInterval(this.positionTimer);
       this.events.ended.emit();

@@ -14,6 +14,12 @@ export interface AudioSource {
   durationMs: number;
 }
 
+export interface PlaybackProgress {
+  positionMs: number;
+  /** The duration that the player has read from the file, or 0 when it has none. */
+  durationMs: number;
+}
+
 export interface GainSetting {
   /** The effective gain, 0..2. The chain applies the part above 1, player volume the part below. */
   gain: number;
@@ -61,7 +67,7 @@ export interface AudioEngine {
 
   getOutputDevice(): OutputDevice;
 
-  onPosition(listener: (positionMs: number) => void): Unsubscribe;
+  onPosition(listener: (progress: PlaybackProgress) => void): Unsubscribe;
   /** Reports each status change, and 'playing' whenever a newly loaded source starts. */
   onStatus(listener: (status: EngineStatus) => void): Unsubscribe;
   onEnded(listener: () => void): Unsubscribe;

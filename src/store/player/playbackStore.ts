@@ -152,10 +152,11 @@ export function createPlaybackStore(
     if (hasQueueEnded) void store.getState().pause();
     loadCurrentTrack(0);
   });
-  audioEngine.onPosition((positionMs) => {
+  audioEngine.onPosition(({ positionMs, durationMs }) => {
     if (!loader.isLoaded()) return;
-    const durationMs = verifyDurationMs(store.getState().position.durationMs, positionMs);
-    updatePlayback({ positionMs, durationMs });
+    // The player's duration replaces the media store's, which can be missing or wrong.
+    const reportedDurationMs = durationMs || store.getState().position.durationMs;
+    updatePlayback({ positionMs, durationMs: verifyDurationMs(reportedDurationMs, positionMs) });
   });
   audioEngine.onStatus((engineStatus) => {
     if (!loader.isLoaded()) return;

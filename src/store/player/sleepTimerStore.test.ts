@@ -41,7 +41,7 @@ test('the level is restored only after the pause', async () => {
 test('a position event fires the timer while JavaScript timers are suspended', async () => {
   const { engine } = await createAppWithTimer();
   jest.setSystemTime(Date.now() + 60_000);
-  engine.events.position.emit(60_000);
+  engine.events.position.emit({ positionMs: 60_000, durationMs: 180_000 });
   expect(engine.status).toBe('paused');
 });
 

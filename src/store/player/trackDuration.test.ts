@@ -14,7 +14,13 @@ async function playMistaggedTrack(durationMs: number) {
   return app;
 }
 
-describe.each([0, 20_000])('60 s of audio with a duration tag of %i ms', (durationMs) => {
+describe.each([0, 20_000, 300_000])('60 s of audio with a duration tag of %i ms', (durationMs) => {
+  test("the player's duration replaces the tag", async () => {
+    const { stores } = await playMistaggedTrack(durationMs);
+    await jest.advanceTimersByTimeAsync(500);
+    expect(stores.playback.getState().position.durationMs).toBe(60_000);
+  });
+
   test('the position follows the audio', async () => {
     const { stores } = await playMistaggedTrack(durationMs);
     await jest.advanceTimersByTimeAsync(40_000);
@@ -52,3 +58,13 @@ describe.each([0, 20_000])('60 s of audio with a duration tag of %i ms', (durati
     expect(engine.status).toBe('paused');
   });
 });
+
+test.each([0, 20_000])(
+  'at 40 s, an end-of-track timer ignores a player duration of %i ms',
+  async (durationMs) => {
+    const { engine, startEndOfTrackTimer } = await playMistaggedTrack(durationMs);
+    startEndOfTrackTimer();
+    engine.events.position.emit({ positionMs: 40_000, durationMs });
+    expect(engine.fadeLevel).toBe(1);
+  },
+);

@@ -115,7 +115,7 @@ export function createClipPreviewStore(
   lifecycle.subscribe(({ isForeground }) => {
     if (!isForeground) stopPreview();
   });
-  audioEngine.onPosition((positionMs) => {
+  audioEngine.onPosition(({ positionMs }) => {
     if (isPreviewing()) updatePosition({ positionMs });
   });
   audioEngine.onStatus(handleStatus);

@@ -17,7 +17,7 @@ beforeEach(async () => {
   await flushCommands();
   events = [];
   engine.onStatus((status) => events.push(status));
-  engine.onPosition((positionMs) => events.push(positionMs));
+  engine.onPosition((progress) => events.push(progress));
   engine.onEnded(() => events.push('ended'));
   engine.onError(() => events.push('error'));
 });
@@ -28,8 +28,8 @@ async function changeNativeState(changes) {
 }
 
 test('reports progress in milliseconds', () => {
-  emitPlayerEvent(Event.PlaybackProgressUpdated, { position: 1.5 });
-  expect(events).toEqual([1500]);
+  emitPlayerEvent(Event.PlaybackProgressUpdated, { position: 1.5, duration: 60 });
+  expect(events).toEqual([{ positionMs: 1500, durationMs: 60_000 }]);
 });
 
 test('drops progress from before a seek', () => {

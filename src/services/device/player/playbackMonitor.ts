@@ -1,7 +1,7 @@
 import TrackPlayer, { Event, State } from 'react-native-track-player';
 
 import type { EnqueueCommand } from './commandQueue';
-import type { AudioEngine, EngineStatus } from '../../audioEngine';
+import type { AudioEngine, EngineStatus, PlaybackProgress } from '../../audioEngine';
 import { createEmitter } from '../../emitter';
 
 const STATE_EVENTS = [
@@ -24,7 +24,7 @@ export interface PlaybackMonitor {
  * A native state event can arrive after a later command has finished, so it only triggers a read.
  */
 export function createPlaybackMonitor(enqueueCommand: EnqueueCommand): PlaybackMonitor {
-  const positionEvent = createEmitter<number>();
+  const positionEvent = createEmitter<PlaybackProgress>();
   const statusEvent = createEmitter<EngineStatus>();
   const endedEvent = createEmitter();
   const errorEvent = createEmitter();
@@ -79,8 +79,12 @@ export function createPlaybackMonitor(enqueueCommand: EnqueueCommand): PlaybackM
   for (const event of STATE_EVENTS) {
     TrackPlayer.addEventListener(event, () => void enqueueCommand(readState));
   }
-  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position }) => {
-    if (pendingCommandCount === 0) positionEvent.emit(Math.round(position * 1000));
+  TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, ({ position, duration }) => {
+    if (pendingCommandCount > 0) return;
+    positionEvent.emit({
+      positionMs: Math.round(position * 1000),
+      durationMs: Math.round(duration * 1000),
+    });
   });
 
   return {
