@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { ScalingPressable } from './ScalingPressable';
@@ -8,19 +9,39 @@ import { useTheme } from '../hooks/useTheme';
 import type { Toast as ToastContent } from '../store/toastStore';
 import { applyAlpha, colors, radii, sizes, spacing } from '../theme/tokens';
 
-export function Toast({ type, message, action }: ToastContent): ReactNode {
+interface ToastProps extends ToastContent {
+  onDismiss(): void;
+}
+
+/** A tap on the message or on the action dismisses it. */
+export function Toast({ type, message, action, onDismiss }: ToastProps): ReactNode {
+  const { t } = useTranslation();
   const theme = useTheme();
   const tint = type === 'error' ? colors.danger : theme.accent;
   const surface = { backgroundColor: theme.sheetBackground, borderColor: applyAlpha(tint, 0.4) };
+
+  function handleActionPress(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
   return (
     <View style={styles.frame}>
       <View style={[styles.toast, surface]}>
-        <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color={tint} />
-        <Text variant="label" role="alert" numberOfLines={4} style={styles.message}>
-          {message}
-        </Text>
+        <Pressable
+          role="button"
+          accessibilityHint={t('common.close')}
+          onPress={() => onDismiss()}
+          style={styles.summary}
+        >
+          <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color={tint} />
+          <Text variant="label" role="alert" numberOfLines={8} style={styles.message}>
+            {message}
+          </Text>
+          {!action && <Icon name="close" size={18} color={colors.textMuted} />}
+        </Pressable>
         {action && (
-          <ScalingPressable onPress={action.onPress} style={styles.action}>
+          <ScalingPressable onPress={handleActionPress} style={styles.action}>
             <Text variant="button" color={theme.accentLight}>
               {action.label}
             </Text>
@@ -39,20 +60,23 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   toast: {
+    flexDirection: 'row',
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  summary: {
+    flex: 1,
     minHeight: sizes.largeButton,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    boxShadow: `0 8px 24px ${colors.scrim}`,
   },
   message: { flex: 1, marginVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
     justifyContent: 'center',
+    paddingRight: spacing.gutter,
   },
 });

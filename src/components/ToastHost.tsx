@@ -10,15 +10,9 @@ import type { Toast as ToastContent } from '../store/toastStore';
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
 
-function presentToast({ type, message, action }: ToastContent): void {
-  const dismissingAction = action && {
-    label: action.label,
-    onPress(): void {
-      toast.dismiss(message);
-      action.onPress();
-    },
-  };
-  toast.custom(<Toast type={type} message={message} action={dismissingAction} />, {
+function presentToast(content: ToastContent): void {
+  const { type, message, action } = content;
+  toast.custom(<Toast {...content} onDismiss={() => toast.dismiss(message)} />, {
     // A repeated message updates its toast instead of adding another.
     id: message,
     duration: type === 'error' || action ? READING_DURATION_MS : CONFIRMATION_DURATION_MS,
