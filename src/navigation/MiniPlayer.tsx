@@ -14,7 +14,7 @@ import { useArtworkUri } from '../hooks/useArtworkUri';
 import { usePlaybackPosition } from '../hooks/usePlaybackPosition';
 import { useTheme } from '../hooks/useTheme';
 import { formatArtist } from '../i18n/format';
-import { colors, radii, sizes, spacing } from '../theme/tokens';
+import { colors, DIMMED_TEXT_OPACITY, radii, sizes, spacing } from '../theme/tokens';
 
 function ProgressLine({ durationMs }: { durationMs: number }): ReactNode {
   const { accent } = useTheme();
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: -80 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   summary: { flex: 1, minHeight: sizes.miniPlayer, gap: spacing.md, paddingLeft: spacing.lg },
-  labels: { flex: 1 },
-  artist: { opacity: 0.8 },
+  labels: { flex: 1, paddingVertical: spacing.sm },
+  artist: { opacity: DIMMED_TEXT_OPACITY },
   progress: {
     position: 'absolute',
     left: 0,

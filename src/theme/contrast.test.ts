@@ -1,5 +1,5 @@
 import { THEMES } from './themes';
-import { applyAlpha, colors } from './tokens';
+import { applyAlpha, colors, DIMMED_TEXT_OPACITY } from './tokens';
 
 const MIN_CONTRAST = 4.5;
 
@@ -74,6 +74,11 @@ describe.each(Object.entries(THEMES))('%s', (_name, theme) => {
     expect(findLowContrastPairs([colors.textMuted, accentLight], surfaces)).toEqual([]);
   });
 
+  test('an inactive lyric line reaches 4.5:1 on the glow and the page', () => {
+    const textColor = applyAlpha(colors.textMuted, DIMMED_TEXT_OPACITY);
+    expect(findLowContrastPairs([textColor], [[glowMiddle], [background]])).toEqual([]);
+  });
+
   test('text on filled controls reaches 4.5:1', () => {
     expect(
       findLowContrastPairs([colors.textOnAccent], [[accent], [accentLight], [colors.danger]]),
@@ -83,6 +88,9 @@ describe.each(Object.entries(THEMES))('%s', (_name, theme) => {
 
 test('text on a scrim reaches 4.5:1 over white artwork', () => {
   expect(
-    findLowContrastPairs([applyAlpha(colors.text, 0.8)], [[colors.white, colors.scrim]]),
+    findLowContrastPairs(
+      [applyAlpha(colors.text, DIMMED_TEXT_OPACITY)],
+      [[colors.white, colors.scrim]],
+    ),
   ).toEqual([]);
 });

@@ -37,6 +37,7 @@ export const sizes = {
 export const durationsMs = { press: 90, transition: 250, trackChange: 350 } as const;
 
 export const DISABLED_OPACITY = 0.4;
+export const DIMMED_TEXT_OPACITY = 0.85;
 
 /** Appends an alpha channel to a #rrggbb color. */
 export function applyAlpha(color: string, alpha: number): string {

@@ -11,7 +11,7 @@ import { useTimedValue } from '../useTimedValue';
 
 // Fractions of the list's height. The padding lets the first and the last row reach the center.
 const PADDING_FRACTION = 0.4;
-const FADING_EDGE_FRACTION = 0.2;
+const FADING_EDGE_FRACTION = 0.1;
 
 function useCurrentRowIndex(rows: readonly LyricRow[]): number {
   const computeRowIndex = useCallback(

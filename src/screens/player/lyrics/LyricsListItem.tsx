@@ -9,10 +9,16 @@ import { Text } from '../../../components/Text';
 import { formatDuration } from '../../../domain/duration';
 import type { LyricRow } from '../../../domain/lyricsRows';
 import { useTheme } from '../../../hooks/useTheme';
-import { colors, durationsMs, radii, sizes, spacing } from '../../../theme/tokens';
+import {
+  colors,
+  DIMMED_TEXT_OPACITY,
+  durationsMs,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/tokens';
 
 const INACTIVE_SCALE = 0.78;
-const INACTIVE_OPACITY = 0.8;
 const HIGHLIGHT_ANIMATION = { duration: durationsMs.transition };
 /** Bounds the height of a row in a file that gives every line the same time. */
 const MAX_LINE_COUNT = 12;
@@ -32,7 +38,7 @@ export const LyricsListItem = memo(function LyricsListItem({
   const { t } = useTranslation();
   const { accent } = useTheme();
   const highlightStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isCurrent ? 1 : INACTIVE_OPACITY, HIGHLIGHT_ANIMATION),
+    opacity: withTiming(isCurrent ? 1 : DIMMED_TEXT_OPACITY, HIGHLIGHT_ANIMATION),
     transform: [{ scale: withTiming(isCurrent ? 1 : INACTIVE_SCALE, HIGHLIGHT_ANIMATION) }],
   }));
 
