@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     height: sizes.tabBar,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-around',
     paddingHorizontal: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.outline,

@@ -18,8 +18,8 @@ const TABS = {
   Settings: { icon: 'settings', labelKey: 'common.tabs.settings' },
 } as const;
 
-/** The selected tab's additional width, in widths of an unselected tab. */
-const SELECTED_GROWTH = 1.6;
+/** The width that five touch targets leave in a 360 dp tab bar. */
+const MAX_LABEL_WIDTH = 96;
 
 interface TabButtonProps {
   name: keyof TabParams;
@@ -36,46 +36,45 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
   const progress = useDerivedValue(() =>
     withTiming(isSelected ? 1 : 0, { duration: durationsMs.transition }),
   );
-  const growthStyle = useAnimatedStyle(() => ({
-    flexGrow: isInRail ? 0 : 1 + SELECTED_GROWTH * progress.get(),
-  }));
+  const growthStyle = useAnimatedStyle(() => ({ maxWidth: MAX_LABEL_WIDTH * progress.get() }));
   const capsuleStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
+  const label = (
+    <Text
+      variant="secondary"
+      weight="bold"
+      color={colors.textOnAccent}
+      aria-hidden
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+      style={!isInRail && styles.barLabel}
+    >
+      {t(labelKey)}
+    </Text>
+  );
   return (
-    <Animated.View style={[!isInRail && styles.barSlot, growthStyle]}>
-      <ScalingPressable
-        role="tab"
-        aria-label={t(labelKey)}
-        aria-selected={isSelected}
-        onPress={onPress}
-        style={[styles.button, !isInRail && styles.barButton]}
-      >
-        <Animated.View style={[styles.capsule, { backgroundColor: accentLight }, capsuleStyle]} />
-        <Icon
-          name={isSelected ? icon : `${icon}-outline`}
-          color={isSelected ? colors.textOnAccent : colors.textMuted}
-        />
-        {isSelected && (
-          <Text
-            variant="secondary"
-            weight="bold"
-            color={colors.textOnAccent}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            style={styles.label}
-          >
-            {t(labelKey)}
-          </Text>
-        )}
-      </ScalingPressable>
-    </Animated.View>
+    <ScalingPressable
+      role="tab"
+      aria-label={t(labelKey)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.button, !isInRail && styles.barButton]}
+    >
+      <Animated.View style={[styles.capsule, { backgroundColor: accentLight }, capsuleStyle]} />
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        color={isSelected ? colors.textOnAccent : colors.textMuted}
+      />
+      {isInRail && isSelected && label}
+      {!isInRail && <Animated.View style={[styles.labelFrame, growthStyle]}>{label}</Animated.View>}
+    </ScalingPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  barSlot: { flexBasis: 0, alignItems: 'center' },
   button: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  barButton: { maxWidth: '100%', flexDirection: 'row', gap: 6, paddingHorizontal: 13 },
+  barButton: { flexDirection: 'row', paddingHorizontal: 13 },
   capsule: { position: 'absolute', inset: 0, borderRadius: radii.card },
-  label: { flexShrink: 1 },
+  labelFrame: { overflow: 'hidden' },
+  barLabel: { marginLeft: 6, marginRight: 2 },
 });
