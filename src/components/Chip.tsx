@@ -14,6 +14,7 @@ interface ChipProps {
   isSelected?: boolean;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
+  numberOfLines?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +26,7 @@ export function Chip({
   isSelected,
   leadingIcon,
   trailingIcon,
+  numberOfLines = 1,
   disabled = false,
   style,
 }: ChipProps): ReactNode {
@@ -43,8 +45,8 @@ export function Chip({
         variant="label"
         weight={isSelected ? 'bold' : 'medium'}
         color={textColor}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        numberOfLines={numberOfLines}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

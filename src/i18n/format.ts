@@ -4,6 +4,10 @@ import { i18n } from './i18n';
 import type { EqPreset } from '../domain/sound/presets';
 import type { Track } from '../domain/track';
 
+export function formatInteger(value: number): string {
+  return i18n.t('common.integer', { value });
+}
+
 export function formatPercent(percent: number): string {
   return i18n.t('common.percent', { value: percent });
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveBoost } from './useActiveBoost';
 import { Chip } from '../../components/Chip';
 import { useBoostStore, useSettingsStore } from '../../hooks/useStores';
-import { formatPercent } from '../../i18n/format';
+import { formatInteger, formatPercent } from '../../i18n/format';
 
 const PRESET_PERCENTS = [30, 60, 100, 150, 200];
 
@@ -19,7 +19,7 @@ export function BoostChips(): ReactNode {
       {PRESET_PERCENTS.map((presetPercent) => (
         <Chip
           key={presetPercent}
-          label={String(presetPercent)}
+          label={formatInteger(presetPercent)}
           accessibilityLabel={formatPercent(presetPercent)}
           isSelected={percent === presetPercent}
           onPress={() => requestBoost(presetPercent)}

@@ -44,5 +44,10 @@ export function DialPanel(): ReactNode {
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', justifyContent: 'center' },
   landscapePanel: { flex: 1, marginHorizontal: -spacing.md },
-  note: { minHeight: NOTE_HEIGHT, maxWidth: '100%', pointerEvents: 'none' },
+  note: {
+    minHeight: NOTE_HEIGHT,
+    maxWidth: '100%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
 });

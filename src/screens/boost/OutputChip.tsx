@@ -35,6 +35,7 @@ export function OutputChip(): ReactNode {
         label={summary}
         accessibilityLabel={t('boost.output.open', { summary })}
         leadingIcon={ROUTE_ICONS[profile.route]}
+        numberOfLines={2}
         onPress={() => setIsSheetOpen(true)}
         style={styles.chip}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
-import { SliderRow } from '../../components/slider/SliderRow';
+import { SliderGroup } from '../../components/slider/SliderGroup';
 import {
   getLevelPercent,
   SYSTEM_STREAMS,
@@ -25,17 +25,16 @@ export function SystemLevelsCard(): ReactNode {
   const setLevel = useSystemLevelStore((state) => state.setLevel);
   return (
     <Card>
-      {SYSTEM_STREAMS.map((stream) => (
-        <SliderRow
-          key={stream}
-          icon={STREAM_ICONS[stream]}
-          label={t(`boost.streams.${stream}`)}
-          value={levels[stream].index}
-          valueText={formatPercent(getLevelPercent(levels[stream]))}
-          range={{ min: 0, max: levels[stream].maxIndex, step: 1 }}
-          onChange={(index) => setLevel(stream, index)}
-        />
-      ))}
+      <SliderGroup
+        sliders={SYSTEM_STREAMS.map((stream) => ({
+          icon: STREAM_ICONS[stream],
+          label: t(`boost.streams.${stream}`),
+          value: levels[stream].index,
+          valueText: formatPercent(getLevelPercent(levels[stream])),
+          range: { min: 0, max: levels[stream].maxIndex, step: 1 },
+          onChange: (index) => setLevel(stream, index),
+        }))}
+      />
     </Card>
   );
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useEqualizerValues } from './useEqualizerValues';
 import { Card } from '../../components/Card';
-import { SliderRow } from '../../components/slider/SliderRow';
+import { SliderGroup } from '../../components/slider/SliderGroup';
 import { STRENGTH_RANGE } from '../../domain/sound/equalizer';
 import { useEqualizerStore } from '../../hooks/useStores';
+import { formatInteger } from '../../i18n/format';
 
 export function StrengthCard({ disabled }: { disabled: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -15,21 +16,25 @@ export function StrengthCard({ disabled }: { disabled: boolean }): ReactNode {
   const sharedProps = { range: STRENGTH_RANGE, accessibilityStep: 5, disabled };
   return (
     <Card>
-      <SliderRow
-        {...sharedProps}
-        icon="radio-outline"
-        label={t('equalizer.bass')}
-        value={bass}
-        valueText={String(bass)}
-        onChange={setBass}
-      />
-      <SliderRow
-        {...sharedProps}
-        icon="headset-outline"
-        label={t('equalizer.virtualizer')}
-        value={virtualizer}
-        valueText={String(virtualizer)}
-        onChange={setVirtualizer}
+      <SliderGroup
+        sliders={[
+          {
+            ...sharedProps,
+            icon: 'radio-outline',
+            label: t('equalizer.bass'),
+            value: bass,
+            valueText: formatInteger(bass),
+            onChange: setBass,
+          },
+          {
+            ...sharedProps,
+            icon: 'headset-outline',
+            label: t('equalizer.virtualizer'),
+            value: virtualizer,
+            valueText: formatInteger(virtualizer),
+            onChange: setVirtualizer,
+          },
+        ]}
       />
     </Card>
   );

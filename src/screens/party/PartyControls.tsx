@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { PaletteRow } from './PaletteRow';
 import { useIsStrobeFlashing } from './useIsStrobeFlashing';
 import { Card } from '../../components/Card';
-import { SliderRow } from '../../components/slider/SliderRow';
+import { SliderGroup } from '../../components/slider/SliderGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { INTENSITY_RANGE } from '../../domain/party/party';
 import { getSelectedRateHz, STROBE_RATE_RANGE } from '../../domain/party/strobe';
@@ -33,21 +33,25 @@ export function PartyControls(): ReactNode {
           isOn={isFlashing}
           onChange={() => sendStrobeEvent({ type: 'toggle' })}
         />
-        <SliderRow
-          label={t('party.rate')}
-          value={selectedRateHz}
-          valueText={t('party.hertz', { value: selectedRateHz })}
-          range={STROBE_RATE_RANGE}
-          isTapEnabled
-          onChange={(rateHz) => sendStrobeEvent({ type: 'setRate', rateHz })}
-        />
-        <SliderRow
-          label={t('party.intensity')}
-          value={intensity}
-          valueText={formatPercent(intensity)}
-          range={INTENSITY_RANGE}
-          isTapEnabled
-          onChange={setIntensity}
+        <SliderGroup
+          sliders={[
+            {
+              label: t('party.rate'),
+              value: selectedRateHz,
+              valueText: t('party.hertz', { value: selectedRateHz }),
+              range: STROBE_RATE_RANGE,
+              isTapEnabled: true,
+              onChange: (rateHz) => sendStrobeEvent({ type: 'setRate', rateHz }),
+            },
+            {
+              label: t('party.intensity'),
+              value: intensity,
+              valueText: formatPercent(intensity),
+              range: INTENSITY_RANGE,
+              isTapEnabled: true,
+              onChange: setIntensity,
+            },
+          ]}
         />
         <PaletteRow />
         <SwitchRow

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getDialAngleDegrees, getDialPoint } from '../../../domain/sound/dial';
 import { BOOST_RANGE } from '../../../domain/sound/gain';
+import { formatInteger } from '../../../i18n/format';
 import { colors } from '../../../theme/tokens';
 
 const SCALE_PERCENTS = [0, 50, 100, 150, 200];
@@ -72,7 +73,7 @@ export const DialMarkers = memo(function DialMarkers({
       {scalePercents.map((percent) => (
         <LabelAnchor key={percent} percent={percent}>
           <Text variant="secondary" color={colors.textMuted} allowFontScaling={false}>
-            {percent}
+            {formatInteger(percent)}
           </Text>
         </LabelAnchor>
       ))}

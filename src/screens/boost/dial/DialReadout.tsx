@@ -6,7 +6,7 @@ import { OutputMeter } from './OutputMeter';
 import { Text } from '../../../components/Text';
 import { convertGainToDb } from '../../../domain/math';
 import { UNITY_PERCENT } from '../../../domain/sound/gain';
-import { formatSignedDecimal } from '../../../i18n/format';
+import { formatInteger, formatSignedDecimal } from '../../../i18n/format';
 import { colors, spacing } from '../../../theme/tokens';
 
 interface DialReadoutProps {
@@ -21,10 +21,10 @@ export function DialReadout({ percent, gainColor }: DialReadoutProps): ReactNode
     <View style={styles.readout}>
       <View style={styles.percent}>
         <Text variant="display" isTabular allowFontScaling={false} style={styles.number}>
-          {percent}
+          {formatInteger(percent)}
         </Text>
         <Text variant="title" color={colors.textMuted} allowFontScaling={false}>
-          %
+          {t('common.percentSign')}
         </Text>
       </View>
       <Text

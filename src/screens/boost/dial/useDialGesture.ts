@@ -10,8 +10,10 @@ import {
   isOnRing,
   moveDialDrag,
   type Point,
+  RING_RADIUS,
   startDialDrag,
 } from '../../../domain/sound/dial';
+import { sizes } from '../../../theme/tokens';
 
 /** Shorter than Android's scroll slop, so that a drag on the ring starts before the page scrolls. */
 const ACTIVATION_DISTANCE = 4;
@@ -19,6 +21,14 @@ const ACTIVATION_DISTANCE = 4;
 function convertToDialPoint({ x, y }: Point, scale: number): Point {
   'worklet';
   return { x: x / scale - DIAL_SIZE / 2, y: y / scale - DIAL_SIZE / 2 };
+}
+
+/** The ring's touch area shrinks with `scale`, but not below the width of a touch target. */
+function isTouchOnRing(touch: Point, scale: number): boolean {
+  'worklet';
+  const point = convertToDialPoint(touch, scale);
+  const distanceDp = Math.abs(Math.hypot(point.x, point.y) - RING_RADIUS) * scale;
+  return isOnRing(point) || distanceDp <= sizes.touchTarget / 2;
 }
 
 /** Returns the drag along the ring. A touch anywhere else fails it, which lets the page scroll. */
@@ -31,7 +41,7 @@ export function useDialGesture(percent: number, scale: number): PanGesture {
     .minDistance(ACTIVATION_DISTANCE)
     .maxPointers(1)
     .onTouchesDown(({ allTouches: [touch] }, stateManager) => {
-      if (touch && !isOnRing(convertToDialPoint(touch, scale))) stateManager.fail();
+      if (touch && !isTouchOnRing(touch, scale)) stateManager.fail();
     })
     .onBegin((event) => {
       drag.set(startDialDrag(percent, convertToDialPoint(event, scale)));
