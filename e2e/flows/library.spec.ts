@@ -10,9 +10,9 @@ test('dragging the fast-scroll thumb shows the rows that its label names', async
   await page.getByPlaceholder('Search 1,284 songs').waitFor();
   await expect(page.getByRole('progressbar')).toBeHidden();
 
-  const thumb = page.getByRole('slider', { name: 'Fast scroll' });
-  await app.dragBy(thumb, 0, 405);
+  const slider = page.getByRole('slider', { name: 'Fast scroll' });
+  await app.dragBy(slider.locator('div'), 0, 405);
 
-  await expect(thumb).toHaveAttribute('aria-valuetext', 'Q');
+  await expect(slider).toHaveAttribute('aria-valuetext', 'Q');
   await expect(app.getButton(/^Quiet/).first()).toBeVisible();
 });

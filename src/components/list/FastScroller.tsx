@@ -100,7 +100,9 @@ export function FastScroller({
                 </Text>
               </View>
             )}
-            <View {...adjustableProps} style={[styles.thumb, { backgroundColor: thumbColor }]} />
+            <View {...adjustableProps} style={styles.dragTarget}>
+              <View style={[styles.thumb, { backgroundColor: thumbColor }]} />
+            </View>
           </Animated.View>
         )}
       </View>
@@ -116,7 +118,13 @@ const styles = StyleSheet.create({
     right: 2,
     height: THUMB_HEIGHT,
     flexDirection: 'row',
-    gap: sizes.touchTarget,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  dragTarget: {
+    width: sizes.touchTarget,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   thumb: { width: 6, marginVertical: spacing.sm, borderRadius: radii.pill },
