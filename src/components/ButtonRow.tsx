@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { spacing } from '../theme/tokens';
+
+/** Fits one long word at a font scale of 1. */
+const MIN_BUTTON_WIDTH = 104;
 
 interface ButtonRowProps {
   left: ButtonProps;
@@ -10,17 +13,19 @@ interface ButtonRowProps {
   isLarge?: boolean;
 }
 
-/** Two buttons of equal width. */
+/** Two buttons of equal width. They stack when a large font leaves too little width. */
 export function ButtonRow({ left, right, isLarge }: ButtonRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   return (
     <View style={styles.row}>
-      <Button isLarge={isLarge} style={styles.button} {...left} />
-      <Button isLarge={isLarge} style={styles.button} {...right} />
+      <Button isLarge={isLarge} style={buttonStyle} {...left} />
+      <Button isLarge={isLarge} style={buttonStyle} {...right} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

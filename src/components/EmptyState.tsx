@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useTheme } from '../hooks/useTheme';
 import { colors, spacing } from '../theme/tokens';
+
+/** Below this height, at a font scale of 1, the icon would push the button out of view. */
+const MIN_HEIGHT_FOR_ICON = 250;
 
 interface EmptyStateProps {
   icon?: IconName;
@@ -25,9 +29,17 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   const { accent } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [size, handleLayout] = useLayoutSize();
+  const showsIcon = size === null || size.height >= MIN_HEIGHT_FOR_ICON * fontScale;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {icon ? <Icon name={icon} size={72} color={accent} /> : illustration}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
+      contentContainerStyle={styles.content}
+    >
+      {icon && showsIcon && <Icon name={icon} size={72} color={accent} />}
+      {illustration}
       <Text variant="title" role="heading" isCentered>
         {title}
       </Text>

@@ -32,7 +32,7 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} />}
       <View style={styles.labels}>
-        <Text numberOfLines={2}>{title}</Text>
+        <Text android_hyphenationFrequency="normal">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="secondary" color={colors.textMuted}>
             {subtitle}

@@ -29,7 +29,14 @@ export function StackHeader({ title, leading, trailing }: StackHeaderProps): Rea
         />
       )}
       {title !== undefined && (
-        <Text variant="row" role="heading" isCentered numberOfLines={1} style={styles.title}>
+        <Text
+          variant="row"
+          role="heading"
+          isCentered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

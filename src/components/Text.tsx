@@ -4,7 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { colors } from '../theme/tokens';
 import { fonts, type TextVariant, typography } from '../theme/typography';
 
-const LARGE_FONT_SIZE = 18;
+/** Each variant grows by at most this many dp: the smallest doubles, and headings stay larger. */
+const MAX_FONT_GROWTH = 12;
 
 interface TextProps extends NativeTextProps {
   /** React Native ignores it on text; use `accessibilityLiveRegion`. */
@@ -29,8 +30,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      // Like Android 14's nonlinear font scaling, large text grows less than small text.
-      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={1 + MAX_FONT_GROWTH / typography[variant].fontSize}
       style={[
         typography[variant],
         { color },

@@ -13,7 +13,7 @@ export function InUseBadge(): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: applyAlpha(accent, 0.14) }]}>
       <Icon name="ellipse" size={8} color={accent} />
-      <Text variant="secondary" weight="bold" color={accentLight}>
+      <Text variant="secondary" weight="bold" color={accentLight} maxFontSizeMultiplier={1.2}>
         {t('boost.profile.inUse')}
       </Text>
     </View>

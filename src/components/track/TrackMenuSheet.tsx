@@ -63,5 +63,5 @@ export function TrackMenuSheet({
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  card: { marginHorizontal: spacing.xl, marginBottom: spacing.sm },
 });

@@ -59,7 +59,7 @@ export function TrackRow({
           </Text>
         </View>
         {isCurrent && <PlayingBars />}
-        <Text variant="secondary" color={colors.textMuted} isTabular>
+        <Text variant="secondary" color={colors.textMuted} isTabular maxFontSizeMultiplier={1.2}>
           {duration}
         </Text>
       </PressableRow>
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   leftGutter: { paddingLeft: spacing.gutter },
   rightGutter: { paddingRight: spacing.gutter },
   unavailable: { opacity: DISABLED_OPACITY },
-  labels: { flex: 1, gap: 2, marginLeft: spacing.xs },
+  labels: { flex: 1, gap: 2, marginLeft: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BandChart } from './BandChart';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -16,6 +16,9 @@ import { useEqualizerStore, useProfileStore, useSettingsStore } from '../../hook
 import { useTheme } from '../../hooks/useTheme';
 import { applyAlpha, colors, radii, spacing } from '../../theme/tokens';
 
+/** At a font scale of 1. With less width for the titles, the action moves to its own line. */
+const MIN_TITLES_WIDTH = 90;
+
 interface CardHeaderProps {
   icon: IconName;
   iconColor?: string;
@@ -25,10 +28,11 @@ interface CardHeaderProps {
 }
 
 function CardHeader({ icon, iconColor, title, subtitle, action }: CardHeaderProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <IconTile icon={icon} color={iconColor} />
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}>
         <Text variant="section" role="heading" numberOfLines={1}>
           {title}
         </Text>
@@ -102,9 +106,11 @@ const styles = StyleSheet.create({
   },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  titles: { flex: 1, marginLeft: spacing.md },
+  titles: { flexGrow: 1, marginLeft: spacing.md },
 });

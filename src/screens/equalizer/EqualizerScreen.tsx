@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SplitLayout } from '../../components/sound/SplitLayout';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { TabHeader } from '../../components/TabHeader';
+import { useHasLargeFont } from '../../hooks/useHasLargeFont';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useSettingsStore } from '../../hooks/useStores';
 import { sizes } from '../../theme/tokens';
@@ -21,7 +22,9 @@ const MIN_SPLIT_WINDOW_WIDTH = 760;
 export function EqualizerScreen(): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const isSplit = useIsLandscape() && width >= MIN_SPLIT_WINDOW_WIDTH;
+  const hasLargeFont = useHasLargeFont();
+  // A large font makes the bands card taller than its pane, which does not scroll.
+  const isSplit = useIsLandscape() && width >= MIN_SPLIT_WINDOW_WIDTH && !hasLargeFont;
   const eqEnabled = useSettingsStore((state) => state.eqEnabled);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 

@@ -28,7 +28,11 @@ function SegmentTab({ label, isSelected, onPress }: SegmentTabProps): ReactNode 
   });
   return (
     <ScalingPressable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
-      <Text weight="bold" color={isSelected ? colors.text : colors.textMuted}>
+      <Text
+        weight="bold"
+        color={isSelected ? colors.text : colors.textMuted}
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
       <Animated.View style={[styles.underline, { backgroundColor: accent }, underlineStyle]} />

@@ -48,7 +48,7 @@ function Swatch({ color, isSelected, disabled, onPress }: SwatchProps): ReactNod
       <ColorDot color={color} size={sizes.touchTarget}>
         {isSelected && <Icon name="checkmark" size={26} color={colors.textOnAccent} />}
       </ColorDot>
-      <Text variant="secondary" isCentered>
+      <Text variant="secondary" isCentered maxFontSizeMultiplier={1.4}>
         {t(`party.swatches.${SWATCH_NAMES[color]}`)}
       </Text>
     </ScalingPressable>

@@ -40,7 +40,13 @@ export function DefaultBoostSlider({ profile }: { profile: OutputProfile }): Rea
         title={t('boost.profile.defaultBoost')}
         subtitle={t('boost.profile.defaultBoostDescription')}
         trailing={
-          <Text variant="section" color={percentColor} isTabular aria-hidden>
+          <Text
+            variant="section"
+            color={percentColor}
+            isTabular
+            aria-hidden
+            maxFontSizeMultiplier={1.2}
+          >
             {formatPercent(percent)}
           </Text>
         }

@@ -25,7 +25,7 @@ export function SafetyRows(): ReactNode {
         title={t('settings.ceiling.title')}
         subtitle={t('settings.ceiling.subtitle')}
         trailing={
-          <Text weight="bold" isTabular aria-hidden>
+          <Text weight="bold" isTabular aria-hidden maxFontSizeMultiplier={1.2}>
             {formatPercent(safetyCeiling)}
           </Text>
         }

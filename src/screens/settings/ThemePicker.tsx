@@ -8,6 +8,7 @@ import { PageGlow } from '../../components/PageGlow';
 import { ScalingPressable } from '../../components/ScalingPressable';
 import { Text } from '../../components/Text';
 import { THEME_NAMES, type ThemeName } from '../../domain/settings';
+import { useHasLargeFont } from '../../hooks/useHasLargeFont';
 import { useSettingsStore } from '../../hooks/useStores';
 import { THEMES } from '../../theme/themes';
 import { colors, spacing } from '../../theme/tokens';
@@ -18,6 +19,7 @@ const PREVIEW_GLOW_STOPS = [0, 0.3, 0.9] as const;
 
 function ThemeOption({ themeName }: { themeName: ThemeName }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeFont = useHasLargeFont();
   const isSelected = useSettingsStore((state) => state.theme === themeName);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const label = t(`settings.themes.${themeName}`);
@@ -31,7 +33,7 @@ function ThemeOption({ themeName }: { themeName: ThemeName }): ReactNode {
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => updateSettings({ theme: themeName })}
-      style={styles.option}
+      style={[styles.option, hasLargeFont && styles.wideOption]}
     >
       <View style={[styles.preview, { backgroundColor: theme.background, borderColor }]}>
         <PageGlow theme={{ ...theme, glow }} />
@@ -45,7 +47,8 @@ function ThemeOption({ themeName }: { themeName: ThemeName }): ReactNode {
         variant="secondary"
         color={isSelected ? colors.text : colors.textMuted}
         isCentered
-        style={styles.name}
+        maxFontSizeMultiplier={1.5}
+        style={!hasLargeFont && styles.compactName}
       >
         {/* One word per line keeps an option as narrow as its longest word. */}
         {label.replaceAll(' ', '\n')}
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   option: { alignItems: 'center', gap: 6 },
+  wideOption: { minWidth: '30%', marginBottom: spacing.sm },
   preview: {
     width: 52,
     height: 72,
@@ -87,5 +91,5 @@ const styles = StyleSheet.create({
   },
   dial: { position: 'absolute' },
   // The overhang keeps the previews evenly spaced when a name is wider than its preview.
-  name: { marginHorizontal: -spacing.sm, fontSize: 11 },
+  compactName: { marginHorizontal: -spacing.sm, fontSize: 11 },
 });

@@ -33,6 +33,7 @@ function EdgeStepper({ trim, edge }: { trim: Trim; edge: ClipEdge }): ReactNode 
           variant={trim.durationMs < HOUR_MS ? 'section' : 'button'}
           isTabular
           numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
           adjustsFontSizeToFit
         >
           {formatPreciseTime(timeMs)}

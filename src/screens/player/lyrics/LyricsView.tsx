@@ -8,9 +8,6 @@ import type { Track } from '../../../domain/track';
 import { useLyricsStore } from '../../../hooks/useStores';
 import { useTheme } from '../../../hooks/useTheme';
 
-/** Below this height, an empty state's icon would push its button out of view. */
-const MIN_HEIGHT_FOR_ICON = 270;
-
 export function LyricsView({ track, height }: { track: Track; height: number }): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
@@ -22,7 +19,6 @@ export function LyricsView({ track, height }: { track: Track; height: number }):
     void loadLyrics(track.id);
   }, [loadLyrics, track.id]);
 
-  const showsIcon = height >= MIN_HEIGHT_FOR_ICON;
   const attachAction = { label: t('lyrics.attach'), onPress: () => attachLyrics(track.id) };
   switch (lyrics.status) {
     case 'ready':
@@ -40,7 +36,7 @@ export function LyricsView({ track, height }: { track: Track; height: number }):
     case 'missing':
       return (
         <EmptyState
-          icon={showsIcon ? 'chatbox-ellipses-outline' : undefined}
+          icon="chatbox-ellipses-outline"
           title={t('lyrics.missingTitle')}
           message={t('lyrics.missingMessage')}
           action={attachAction}
@@ -49,7 +45,7 @@ export function LyricsView({ track, height }: { track: Track; height: number }):
     case 'failed':
       return (
         <EmptyState
-          icon={showsIcon ? 'alert-circle-outline' : undefined}
+          icon="alert-circle-outline"
           title={t('lyrics.failedTitle')}
           message={t(`lyrics.causes.${lyrics.cause}`)}
           action={attachAction}
