@@ -10,6 +10,8 @@ const TRANSITION_TIMEOUT_MS = 700;
 
 interface LaunchOptions {
   settings?: Partial<Settings>;
+  /** Android's font size setting, as a multiple of the default. */
+  fontScale?: number;
   /** Runs in the page before the app starts, so it cannot use variables of the test. */
   configureServices?: (services: FakeServices) => void;
 }
@@ -19,11 +21,11 @@ export class PreviewApp {
   constructor(private readonly page: Page) {}
 
   /** Opens the app as installed. */
-  async launchFirstRun({ configureServices }: LaunchOptions = {}) {
+  async launchFirstRun({ configureServices, fontScale }: LaunchOptions = {}) {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SYSTEM_BAR_INSETS });
     await this.page.addInitScript(`window.configureServices = ${configureServices}`);
-    await this.page.goto('/');
+    await this.page.goto(fontScale ? `/?fontScale=${fontScale}` : '/');
   }
 
   /** Opens the app past its first run. */
@@ -35,6 +37,7 @@ export class PreviewApp {
       ({ stores }, changes) => stores.settings.getState().updateSettings(changes),
       settings,
     );
+    await this.page.getByTestId('tabs').waitFor();
   }
 
   async restartApp() {
@@ -74,6 +77,11 @@ export class PreviewApp {
 
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Waits for the autofocus, because focusing the field earlier scrolls the opening sheet. */
+  async fillSheetField(text: string) {
+    await this.page.getByRole('dialog').locator('input:focus').fill(text);
   }
 
   /** Presses the button that opens the file picker, and picks the file at `path`. */

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getDialPoint, RING_RADIUS } from '../../src/domain/sound/dial';
+import { DIAL_SIZE } from '../../src/screens/boost/dial/dialLayout';
 import { expect, test } from '../fixtures';
 
 const DRAG_STEP_PERCENT = 5;
@@ -49,4 +50,17 @@ test('a drag that starts at the center of the dial does not turn it', async ({ p
 
   await dragDial(page, 100, 90);
   await expect(getDial(page)).toHaveAttribute('aria-valuetext', '90%');
+});
+
+test('the ring of the smallest dial takes a drag 23 dp from its center line', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect.poll(async () => (await getDial(page).boundingBox())?.width).toBeLessThan(220);
+  const { x, y, width } = (await getDial(page).boundingBox())!;
+  const touchY = y + width / 2 - RING_RADIUS * (width / DIAL_SIZE) + 23;
+
+  await page.mouse.move(x + width / 2, touchY);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 40, touchY, { steps: 10 });
+  await page.mouse.up();
+  await expect(getDial(page)).not.toHaveAttribute('aria-valuetext', '100%');
 });

@@ -70,3 +70,19 @@ test('boost for other apps', async ({ app, page }) => {
   await app.runScript(({ services }) => services.globalEffect.stopEvent.emit('refused'));
   await app.saveScreenshot('boost-other-apps-refused');
 });
+
+test('system level refused by Do Not Disturb', async ({ app, page }) => {
+  await app.launchApp({
+    configureServices: ({ systemAudio }) => (systemAudio.isDoNotDisturbOn = true),
+  });
+  await app.dragBy(page.getByRole('slider', { name: 'Ringtone' }), 40, 0);
+  await app.saveScreenshot('boost-do-not-disturb');
+});
+
+test('boost with the longest route and preset names', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  await app.launchApp({ settings: { language: 'es' } });
+  await connectDevice(app, { type: 'wired', name: 'Headphones' });
+  await app.runScript(({ stores }) => stores.equalizer.getState().setBass(60));
+  await app.saveScreenshot('boost-spanish');
+});

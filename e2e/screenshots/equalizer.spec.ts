@@ -35,7 +35,7 @@ test('equalizer preset sheets', async ({ app, page }) => {
   await app.launchApp();
   await openCustomEqualizer(app);
   await app.getButton('Save as my preset').click();
-  await page.getByRole('textbox').fill('rock');
+  await app.fillSheetField('rock');
   await app.getButton('Save').click();
   await app.saveScreenshot('equalizer-save-error');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openSegment } from './openSegment';
+import { openSegment } from '../openSegment';
 import { captureVariants } from './variants';
 import { test } from '../fixtures';
 import { addGeneratedTracks, addSamplePlaylists } from '../libraryData';
@@ -76,7 +76,7 @@ test('library sort and fast scroll', async ({ app, page }) => {
   await app.getButton('Sort by: Title').click();
   await app.saveScreenshot('library-sort');
   await page.getByRole('radio', { name: 'Title' }).click();
-  await page.getByRole('slider', { name: 'Fast scroll' }).hover();
+  await page.getByRole('slider', { name: 'Fast scroll' }).locator('div').hover();
   await page.mouse.down();
   await page.mouse.move(385, 480, { steps: 10 });
   await app.saveScreenshot('library-fast-scroll');
@@ -123,6 +123,8 @@ test('library before its first tracks', async ({ app }) => {
   });
   await app.openTab('Library');
   await app.saveScreenshot('library-access-denied');
+  await rescanWith({ permission: 'undetermined' });
+  await app.saveScreenshot('library-access-undetermined');
   await rescanWith({ permission: 'granted', assets: [] });
   await app.saveScreenshot('library-no-files');
   await rescanWith({ failingPageIndex: 0 });

@@ -65,7 +65,7 @@ test('lyrics states', async ({ app, page }) => {
   await app.saveScreenshot('player-lyrics-menu');
 });
 
-test('lyrics states on a small screen', async ({ app, page }) => {
+test('lyrics missing on a small screen, and loading', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await app.launchApp();
   await openPlayer(app, 'Afterglow');
@@ -74,6 +74,7 @@ test('lyrics states on a small screen', async ({ app, page }) => {
   await app.runScript(({ services }) => {
     services.fileStore.readBytes = () => new Promise(() => undefined);
   });
+  await page.setViewportSize({ width: 390, height: 844 });
   await app.playTrack('Last Light');
   await app.saveScreenshot('player-lyrics-loading');
 });
@@ -93,6 +94,5 @@ test('sleep timer states', async ({ app, page }) => {
   await pressAction(page, 'sleepTimer');
   await app.saveScreenshot('player-sleep-timer-running');
   await page.setViewportSize({ width: 844, height: 390 });
-  await pressAction(page, 'sleepTimer');
   await app.saveScreenshot('player-sleep-timer-landscape');
 });

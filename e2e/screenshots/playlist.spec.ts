@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openSegment } from './openSegment';
+import { openSegment } from '../openSegment';
 import { captureVariants } from './variants';
 import { dragRow } from '../dragRow';
 import { test } from '../fixtures';

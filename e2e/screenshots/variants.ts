@@ -29,6 +29,7 @@ const VARIANTS = [
     settings: { theme: 'monochrome' },
     configureServices: lengthenTags,
   },
+  { suffix: '-large-text', viewport: SMALL_VIEWPORT, fontScale: 1.3 },
 ] as const;
 
 /** Captures a main screen in every variant. `openScreen` must work in any language. */

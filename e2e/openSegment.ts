@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { PreviewApp } from '../PreviewApp';
+import type { PreviewApp } from './PreviewApp';
 
 const SEGMENT_NAMES = ['songs', 'albums', 'playlists', 'favorites'] as const;
 
