@@ -16,7 +16,7 @@ test('the strobe needs both confirmations and stops on leaving', async ({ app, p
   await expect(flash).toHaveCount(1);
   await expect(page.getByText('Photosensitivity warning')).toHaveCount(0);
 
-  await app.dragBy(rateSlider, 155, 0);
+  await app.dragBy(rateSlider, 178, 0);
   await expect(app.getButton('Use 10 Hz')).toBeVisible();
   expect(await getFlashRateHz()).toBeLessThanOrEqual(3);
   await app.getButton('Use 10 Hz').click();
