@@ -73,8 +73,13 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
 
 const styles = StyleSheet.create({
   button: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  barButton: { flexDirection: 'row', paddingHorizontal: 13 },
+  barButton: {
+    minWidth: sizes.touchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    paddingHorizontal: 13,
+  },
   capsule: { position: 'absolute', inset: 0, borderRadius: radii.card },
-  labelFrame: { overflow: 'hidden' },
+  labelFrame: { flexShrink: 1, overflow: 'hidden' },
   barLabel: { marginLeft: 6, marginRight: 2 },
 });
