@@ -45,3 +45,13 @@ test('5,000 lyric lines scroll to the current line', async ({ app, page }) => {
   await app.runScript(({ stores }) => stores.playback.getState().seek(40_000));
   await expect(app.getButton('Line 1000')).toBeInViewport({ ratio: 1 });
 });
+
+test('the track and the position return after a reload', async ({ app, page }) => {
+  await app.runScript(({ stores }) => stores.playback.getState().seek(72_000));
+  await app.restartApp();
+  await app.openTab('Player');
+  await expect(page.getByRole('slider', { name: 'Song position' })).toHaveAttribute(
+    'aria-valuetext',
+    /1:12.*3:34/,
+  );
+});

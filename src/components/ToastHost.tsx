@@ -6,6 +6,7 @@ import { toast, Toaster } from 'sonner-native';
 import { Toast } from './Toast';
 import { useStores } from '../hooks/useStores';
 import type { Toast as ToastContent } from '../store/toastStore';
+import { sizes } from '../theme/tokens';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
@@ -20,7 +21,7 @@ function presentToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Presents the stores' toasts over the header, because the primary controls are all below it. */
+/** Presents the stores' toasts between the header's buttons and a screen's primary controls. */
 export function ToastHost(): ReactNode {
   const { toasts } = useStores();
   const insets = useSafeAreaInsets();
@@ -30,5 +31,5 @@ export function ToastHost(): ReactNode {
     [toasts],
   );
 
-  return <Toaster position="top-center" offset={insets.top} visibleToasts={1} />;
+  return <Toaster position="top-center" offset={insets.top + sizes.header} visibleToasts={1} />;
 }

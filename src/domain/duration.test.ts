@@ -1,4 +1,4 @@
-import { formatDuration } from './duration';
+import { formatDuration, formatTrackDuration } from './duration';
 
 test.each([
   [0, '0:00'],
@@ -8,4 +8,8 @@ test.each([
   [3_723_000, '1:02:03'],
 ])('formats %i ms as %s', (durationMs, expected) => {
   expect(formatDuration(durationMs)).toBe(expected);
+});
+
+test('formats an unknown track duration as dashes', () => {
+  expect(formatTrackDuration(0)).toBe('–:––');
 });

@@ -12,15 +12,17 @@ import { PlayPauseButton, SkipButton } from '../components/track/TransportButton
 import type { Track } from '../domain/track';
 import { useArtworkUri } from '../hooks/useArtworkUri';
 import { usePlaybackPosition } from '../hooks/usePlaybackPosition';
+import { usePlaybackStore } from '../hooks/useStores';
 import { useTheme } from '../hooks/useTheme';
 import { formatArtist } from '../i18n/format';
 import { colors, DIMMED_TEXT_OPACITY, radii, sizes, spacing } from '../theme/tokens';
 
-function ProgressLine({ durationMs }: { durationMs: number }): ReactNode {
+function ProgressLine(): ReactNode {
   const { accent } = useTheme();
+  const durationMs = usePlaybackStore((state) => state.position.durationMs);
   const positionMs = usePlaybackPosition();
   const progressStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: positionMs.get() / Math.max(durationMs, 1) }],
+    transform: [{ scaleX: durationMs > 0 ? positionMs.get() / durationMs : 0 }],
   }));
   return <Animated.View style={[styles.progress, { backgroundColor: accent }, progressStyle]} />;
 }
@@ -58,7 +60,7 @@ export function MiniPlayer({ track, onOpen }: { track: Track; onOpen(): void }):
       <FavoriteButton track={track} />
       <PlayPauseButton iconSize={26} />
       <SkipButton direction="next" iconSize={20} />
-      <ProgressLine durationMs={track.durationMs} />
+      <ProgressLine />
     </View>
   );
 }

@@ -34,7 +34,12 @@ export const sizes = {
   maxContentWidth: 560,
 } as const;
 
-export const durationsMs = { press: 90, transition: 250, trackChange: 350 } as const;
+export const durationsMs = {
+  press: 90,
+  transition: 250,
+  trackChange: 350,
+  doubleTap: 400,
+} as const;
 
 export const DISABLED_OPACITY = 0.4;
 export const DIMMED_TEXT_OPACITY = 0.85;

@@ -23,7 +23,8 @@ export function Sheet(props: SheetProps): ReactNode {
   const isClosing = !isOpen && visibleProps !== null;
   useEffect(() => {
     if (!isClosing) return;
-    const timeout = setTimeout(() => setVisibleProps(null), durationsMs.transition);
+    // The panel's double-tap guard outlasts the slide.
+    const timeout = setTimeout(() => setVisibleProps(null), durationsMs.doubleTap);
     return () => clearTimeout(timeout);
   }, [isClosing]);
 

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
 import { colors, durationsMs, radii, sizes, spacing } from '../../theme/tokens';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Text } from '../Text';
 
 const SLIDE_ANIMATION = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };
@@ -53,7 +54,7 @@ export function SheetPanel({ isOpen, onClose, title, children }: SheetProps): Re
       aria-hidden={!isOpen}
       // Android would flatten this view only while open, and reparent its children on closing.
       collapsable={false}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+      style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
@@ -91,6 +92,7 @@ export function SheetPanel({ isOpen, onClose, title, children }: SheetProps): Re
           {children}
         </BottomSheetScrollView>
       </BottomSheet>
+      <DoubleTapGuard key={String(isOpen)} />
     </View>
   );
 }

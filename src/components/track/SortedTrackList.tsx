@@ -2,7 +2,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDuration } from '../../domain/duration';
+import { formatTrackDuration } from '../../domain/duration';
 import { getInitial } from '../../domain/library/initial';
 import type { TrackId } from '../../domain/track';
 import { useLibraryStore, useSettingsStore } from '../../hooks/useStores';
@@ -38,7 +38,7 @@ export function SortedTrackList({
       case 'addedAt':
         return t('library.fastScroll.month', { date: new Date(track.addedAt) });
       case 'duration':
-        return formatDuration(track.durationMs);
+        return formatTrackDuration(track.durationMs);
     }
   }
 

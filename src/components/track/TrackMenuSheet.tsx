@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TrackCard } from './TrackCard';
 import { TrackMenuOptions } from './TrackMenuOptions';
-import { formatDuration } from '../../domain/duration';
+import { formatTrackDuration } from '../../domain/duration';
 import type { Track, TrackId } from '../../domain/track';
 import { useLibraryStore } from '../../hooks/useStores';
 import { formatArtist, joinDetails } from '../../i18n/format';
@@ -23,7 +23,7 @@ interface TrackMenuSheetProps {
 function describeTrack(track: Track): string {
   return joinDetails(
     formatArtist(track),
-    formatDuration(track.durationMs),
+    formatTrackDuration(track.durationMs),
     track.format.toUpperCase(),
   );
 }

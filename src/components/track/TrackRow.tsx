@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from './Artwork';
 import { PlayingBars } from './PlayingBars';
-import { formatDuration } from '../../domain/duration';
+import { formatTrackDuration } from '../../domain/duration';
 import type { Track } from '../../domain/track';
 import { useTheme } from '../../hooks/useTheme';
 import { formatArtist, joinDetails } from '../../i18n/format';
@@ -36,7 +36,7 @@ export function TrackRow({
 }: TrackRowProps): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
-  const duration = formatDuration(track.durationMs);
+  const duration = formatTrackDuration(track.durationMs);
   const details = track.isAvailable ? subtitle : t('common.playback.unavailable');
   const titleColor = track.isAvailable ? colors.text : colors.textMuted;
 

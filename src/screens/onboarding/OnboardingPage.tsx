@@ -6,6 +6,7 @@ import { OnboardingEmblem } from './OnboardingEmblem';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import type { IconName } from '../../components/Icon';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
@@ -80,6 +81,7 @@ export function OnboardingPage({
           <Button isLarge {...primaryAction} />
         )}
       </View>
+      <DoubleTapGuard />
     </>
   );
 }

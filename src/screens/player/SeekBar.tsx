@@ -6,7 +6,7 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { type TimedValue, useTimedValue } from './useTimedValue';
 import { Slider } from '../../components/slider/Slider';
 import { Text } from '../../components/Text';
-import { formatDuration } from '../../domain/duration';
+import { formatDuration, formatTrackDuration } from '../../domain/duration';
 import { getPositionMs, type PositionSnapshot } from '../../domain/player/playback';
 import { usePlaybackPosition } from '../../hooks/usePlaybackPosition';
 import { usePlaybackStore } from '../../hooks/useStores';
@@ -48,7 +48,7 @@ export function SeekBar(): ReactNode {
     setDragPosition(null);
   }
 
-  const labels = { position: formatDuration(labelMs), duration: formatDuration(durationMs) };
+  const labels = { position: formatDuration(labelMs), duration: formatTrackDuration(durationMs) };
   return (
     <View>
       <Slider

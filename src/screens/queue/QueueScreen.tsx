@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RemoveEntryButton } from './RemoveEntryButton';
 import { SaveQueueButton } from './SaveQueueButton';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { ReorderableTrackList } from '../../components/playlist/ReorderableTrackList';
 import { Screen } from '../../components/Screen';
@@ -53,6 +54,7 @@ function QueueList(): ReactNode {
         onMove={moveEntry}
         onRemove={(entry) => removeEntry(entry.id)}
       />
+      <DoubleTapGuard key={entries.length} />
     </>
   );
 }

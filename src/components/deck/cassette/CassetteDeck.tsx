@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CassetteShell, INK_COLOR, WINDOW_BOUNDS } from './CassetteShell';
 import { Spool } from './Spool';
-import { formatDuration } from '../../../domain/duration';
+import { formatTrackDuration } from '../../../domain/duration';
 import { formatArtist } from '../../../i18n/format';
 import { Text } from '../../Text';
 import { Artwork } from '../../track/Artwork';
@@ -60,7 +60,9 @@ export function CassetteDeck({ size, track, motion }: DeckProps): ReactNode {
       </View>
       <View style={styles.footer}>
         <LabelText fontSize={5.5 * unitDp}>{t('common.appName').toUpperCase()}</LabelText>
-        {track && <LabelText fontSize={5.5 * unitDp}>{formatDuration(track.durationMs)}</LabelText>}
+        {track && (
+          <LabelText fontSize={5.5 * unitDp}>{formatTrackDuration(track.durationMs)}</LabelText>
+        )}
       </View>
     </>
   );

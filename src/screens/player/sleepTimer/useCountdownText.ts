@@ -1,8 +1,13 @@
 import { useCallback } from 'react';
 
-import { formatDuration } from '../../../domain/duration';
+import { formatDuration, UNKNOWN_DURATION_TEXT } from '../../../domain/duration';
 import type { PositionSnapshot } from '../../../domain/player/playback';
-import { getRemainingMs, type RunningSleepTimer } from '../../../domain/player/sleepTimer';
+import {
+  getRemainingMs,
+  hasKnownDeadline,
+  type RunningSleepTimer,
+} from '../../../domain/player/sleepTimer';
+import { usePlaybackStore } from '../../../hooks/useStores';
 import { useTimedValue } from '../useTimedValue';
 
 /** Returns the formatted time until `timer` fires, rounded up to a whole second. */
@@ -16,5 +21,7 @@ export function useCountdownText(timer: RunningSleepTimer): string {
     },
     [timer],
   );
-  return formatDuration(useTimedValue(computeCountdownMs));
+  const countdownMs = useTimedValue(computeCountdownMs);
+  const isKnown = usePlaybackStore((state) => hasKnownDeadline(timer, state.position));
+  return isKnown ? formatDuration(countdownMs) : UNKNOWN_DURATION_TEXT;
 }
