@@ -18,3 +18,19 @@ export function shuffleItems<Item extends object>(
   });
   return result;
 }
+
+/** Returns the index of the first item that fails `isBefore`, by binary search in sorted `items`. */
+export function findPartitionIndex<Item>(
+  items: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
+  let lowIndex = 0;
+  let highIndex = items.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    const item = items[middleIndex];
+    if (item !== undefined && isBefore(item)) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}

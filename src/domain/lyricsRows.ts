@@ -1,3 +1,4 @@
+import { findPartitionIndex } from './array';
 import type { LyricLine } from './lyrics';
 
 /** The lines that share one time, such as a lyric and its translation. */
@@ -24,15 +25,7 @@ export function groupLyricLines(lines: readonly LyricLine[]): LyricRow[] {
     .filter((row, index, rows) => row.texts.length > 0 || rows[index - 1]?.texts.length !== 0);
 }
 
-/** Returns the index of the last row with `timeMs <= positionMs`, or -1 (binary search). */
+/** Returns the index of the last row with `timeMs <= positionMs`, or -1. */
 export function findCurrentRowIndex(rows: readonly LyricRow[], positionMs: number): number {
-  let lowIndex = 0;
-  let highIndex = rows.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const row = rows[middleIndex];
-    if (row && row.timeMs <= positionMs) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex - 1;
+  return findPartitionIndex(rows, (row) => row.timeMs <= positionMs) - 1;
 }

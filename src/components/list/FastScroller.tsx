@@ -10,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '../../domain/math';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
 import { applyAlpha, colors, radii, sizes, spacing } from '../../theme/tokens';
 import { getAdjustableProps } from '../slider/getAdjustableProps';
@@ -45,7 +46,8 @@ export function FastScroller({
   const { t } = useTranslation();
   const { accent } = useTheme();
   const [isDragging, setIsDragging] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [size, handleLayout] = useLayoutSize();
+  const height = size?.height ?? 0;
   const travel = Math.max(height - THUMB_HEIGHT, 1);
   const dragFraction = useSharedValue<number | null>(null);
   const dragStartFraction = useSharedValue(0);
@@ -89,7 +91,7 @@ export function FastScroller({
 
   return (
     <GestureDetector gesture={pan}>
-      <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={styles.frame}>
+      <View onLayout={handleLayout} style={styles.frame}>
         {children}
         {isEnabled && (
           <Animated.View style={[styles.indicator, thumbStyle]}>

@@ -4,7 +4,8 @@ import { compareKeys, createSortKey } from './sort';
 import { createSortedList, type SortedList } from './sortedList';
 import { normalizeText } from './text';
 
-const getSortKey = ({ name }: Playlist): string => createSortKey(normalizeText(name));
+export const getPlaylistSortKey = ({ name }: Playlist): string =>
+  createSortKey(normalizeText(name));
 const getSearchText = ({ name }: Playlist): string => createSearchText(normalizeText(name));
 
 /** Sorts and searches `playlists` by name. */
@@ -13,7 +14,7 @@ export function createPlaylistIndex(
 ): SortedList<Playlist, Playlist> {
   return createSortedList(playlists, {
     compare: (first, second) =>
-      compareKeys(getSortKey(first), getSortKey(second)) ||
+      compareKeys(getPlaylistSortKey(first), getPlaylistSortKey(second)) ||
       first.createdAt - second.createdAt ||
       compareKeys(first.id, second.id),
     getResult: (playlist) => playlist,

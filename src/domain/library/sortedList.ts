@@ -1,5 +1,6 @@
 import { parseQuery } from './search';
 import type { Comparator } from './sort';
+import { findPartitionIndex } from '../array';
 
 const MAX_CACHED_QUERIES = 16;
 
@@ -64,15 +65,7 @@ export function createSortedList<Item, Result>(
 
 /** Returns the index of the first item that does not sort before `target`. */
 function findLowerBound<Item>(items: Item[], target: Item, compare: Comparator<Item>): number {
-  let lowIndex = 0;
-  let highIndex = items.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    const item = items[middleIndex];
-    if (item !== undefined && compare(item, target) < 0) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+  return findPartitionIndex(items, (item) => compare(item, target) < 0);
 }
 
 function removeSorted<Item>(

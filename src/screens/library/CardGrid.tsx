@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FastScrollList } from '../../components/list/FastScrollList';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/tokens';
 
 const MIN_COLUMN_COUNT = 2;
@@ -25,14 +26,15 @@ export function CardGrid<Item extends { id: string }>({
   renderCard,
 }: CardGridProps<Item>): ReactNode {
   const { width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const [size, handleLayout] = useLayoutSize();
+  const width = size?.width ?? windowWidth;
   const contentWidth = width - 2 * GRID_PADDING;
   const columnCount = Math.max(Math.floor(contentWidth / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
   // An even width gives the tiles of a collage whole sizes.
   const cardWidth = 2 * Math.floor(contentWidth / columnCount / 2 - CELL_PADDING);
 
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.grid}>
+    <View onLayout={handleLayout} style={styles.grid}>
       <FastScrollList
         // Another width changes the height of every card, so the list must measure again.
         key={cardWidth}

@@ -12,8 +12,7 @@ import { SearchLayout } from '../../components/search/SearchLayout';
 import { NameSheet } from '../../components/sheet/NameSheet';
 import { getInitial } from '../../domain/library/initial';
 import type { Playlist } from '../../domain/library/playlist';
-import { createSortKey } from '../../domain/library/sort';
-import { normalizeText } from '../../domain/library/text';
+import { getPlaylistSortKey } from '../../domain/library/playlistIndex';
 import type { NameError } from '../../domain/name';
 import { usePlaylistStore } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
@@ -83,7 +82,7 @@ export function PlaylistsSegment({ search, onOpenPlaylist }: PlaylistsSegmentPro
           <CardGrid
             items={playlists}
             query={search.query}
-            getScrollLabel={({ name }) => getInitial(createSortKey(normalizeText(name)))}
+            getScrollLabel={(playlist) => getInitial(getPlaylistSortKey(playlist))}
             renderCard={renderCard}
           />
         </SearchLayout>

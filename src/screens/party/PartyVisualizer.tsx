@@ -7,6 +7,7 @@ import { Deck } from '../../components/deck/Deck';
 import { useDeckMotion } from '../../components/deck/useDeckMotion';
 import { Text } from '../../components/Text';
 import { useCurrentTrack } from '../../hooks/useCurrentTrack';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { formatArtist } from '../../i18n/format';
 import { colors, spacing } from '../../theme/tokens';
 
@@ -17,11 +18,12 @@ export function PartyVisualizer(): ReactNode {
   const { t } = useTranslation();
   const track = useCurrentTrack();
   const motion = useDeckMotion('ring');
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [size, handleLayout] = useLayoutSize();
+  const area = size ?? { width: 0, height: 0 };
   const [captionHeight, setCaptionHeight] = useState(0);
   const ringSize = Math.min(area.width, area.height - captionHeight - spacing.xs, MAX_RING_SIZE);
   return (
-    <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={styles.area}>
+    <View onLayout={handleLayout} style={styles.area}>
       {ringSize > 0 && (
         <StrobeBackdrop>
           <Deck deckStyle="ring" size={ringSize} track={track} motion={motion} />

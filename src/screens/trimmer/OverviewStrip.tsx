@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import { formatRange } from '../../components/ringtone/formatClip';
 import { getAdjustableProps } from '../../components/slider/getAdjustableProps';
 import { getLengthMs } from '../../domain/ringtone/clip';
 import { getViewportLengthMs, OVERVIEW_PEAK_COUNT } from '../../domain/ringtone/waveform';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useWaveformStore } from '../../hooks/useStores';
 import { applyAlpha, sizes } from '../../theme/tokens';
 
@@ -26,7 +27,8 @@ export function OverviewStrip({ trim }: { trim: Trim }): ReactNode {
   const { t } = useTranslation();
   const color = useRangeColor(range);
   const peaks = useWaveformStore((state) => state.overviewPeaks);
-  const [width, setWidth] = useState(0);
+  const [size, handleLayout] = useLayoutSize();
+  const width = size?.width ?? 0;
   const label = t('ringtone.position');
   const dpPerMs = width / durationMs;
   const halfLengthMs = getLengthMs(range) / 2;
@@ -53,7 +55,7 @@ export function OverviewStrip({ trim }: { trim: Trim }): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         {...getAdjustableProps({ label, valueText: formatRange(range), onAdjust: adjustPosition })}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={handleLayout}
         style={styles.strip}
       >
         <WaveformBars

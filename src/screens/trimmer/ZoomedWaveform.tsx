@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Selection } from './Selection';
@@ -10,6 +10,7 @@ import {
   getViewportLengthMs,
   VIEWPORT_PEAK_COUNT,
 } from '../../domain/ringtone/waveform';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useWaveformStore } from '../../hooks/useStores';
 import { sizes } from '../../theme/tokens';
 
@@ -20,14 +21,15 @@ const BAR_HEIGHT_FRACTION = 0.86;
 export function ZoomedWaveform({ trim }: { trim: Trim }): ReactNode {
   const { range, viewportStartMs, durationMs } = trim;
   const peaks = useWaveformStore((state) => state.peaks);
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [size, handleLayout] = useLayoutSize();
+  const { width, height } = size ?? { width: 0, height: 0 };
   const barsWidth = Math.max(width - 2 * WAVEFORM_INSET, 0);
   const dpPerMs = barsWidth / getViewportLengthMs(durationMs);
   const startX = WAVEFORM_INSET + (range.startMs - viewportStartMs) * dpPerMs;
   const endX = WAVEFORM_INSET + (range.endMs - viewportStartMs) * dpPerMs;
 
   return (
-    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.viewport}>
+    <View onLayout={handleLayout} style={styles.viewport}>
       <WaveformBars
         width={barsWidth}
         height={height * BAR_HEIGHT_FRACTION}

@@ -3,12 +3,9 @@ import { shareAsync } from 'expo-sharing';
 
 import RingtoneModule from '../../../modules/ampdeck-audio/src/RingtoneModule';
 import type { RingtoneService } from '../ringtoneService';
+import { hasErrorCode } from './hasErrorCode';
 
 let lastRequestId = 0;
-
-function isWriteError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_CLIP_WRITE';
-}
 
 export const deviceRingtoneService: RingtoneService = {
   async readPeaks(request, onPeaks, signal) {
@@ -34,7 +31,7 @@ export const deviceRingtoneService: RingtoneService = {
       return 'saved';
     } catch (error) {
       console.warn('Clip export failed:', error);
-      return isWriteError(error) ? 'storageFull' : 'undecodable';
+      return hasErrorCode(error, 'ERR_CLIP_WRITE') ? 'storageFull' : 'undecodable';
     } finally {
       subscription.remove();
     }

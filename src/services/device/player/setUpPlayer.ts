@@ -1,17 +1,14 @@
 import TrackPlayer, { AppKilledPlaybackBehavior, Capability } from 'react-native-track-player';
 
 import { POSITION_INTERVAL_MS } from '../../audioEngine';
-
-function isAlreadyInitialized(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'player_already_initialized';
-}
+import { hasErrorCode } from '../hasErrorCode';
 
 export async function setUpPlayer(): Promise<void> {
   try {
     // Without autoHandleInterruptions, a call does not pause the player.
     await TrackPlayer.setupPlayer({ autoHandleInterruptions: true });
   } catch (error) {
-    if (!isAlreadyInitialized(error)) throw error;
+    if (!hasErrorCode(error, 'player_already_initialized')) throw error;
   }
   // The native player outlives a JavaScript reload, whereas the new stores start paused.
   await TrackPlayer.pause();
